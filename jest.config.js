@@ -1,0 +1,29 @@
+const sharedConfig = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/build/"],
+};
+
+function createScreenProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ["<rootDir>/test/support/setupScreens.js"],
+    testMatch: ["<rootDir>/test/**/*.test.tsx"],
+  };
+}
+
+module.exports = {
+  // The first screen test of a file transforms React Native on a cold cache.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+    },
+    createScreenProject("ios"),
+    createScreenProject("android"),
+  ],
+};
