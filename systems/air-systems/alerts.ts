@@ -1,0 +1,3 @@
+import type { AlertDefinition } from "@/systems/shared/defineSystem";
+
+export const alerts: AlertDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { SummaryRule } from "@/types/content";
+
+export const summaryRules: SummaryRule[] = [];

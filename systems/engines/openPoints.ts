@@ -1,0 +1,3 @@
+import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+
+export const openPoints: OpenPointDefinition[] = [];

@@ -1,0 +1,20 @@
+import { defineSystem } from "@/systems/shared/defineSystem";
+import { alerts } from "./alerts";
+import { components } from "./components";
+import { drawing } from "./drawing";
+import { effects } from "./effects";
+import { openPoints } from "./openPoints";
+import { summaryRules } from "./summaryRules";
+
+export const fireProtection = defineSystem({
+  id: "fire-protection",
+  title: "Fire protection",
+  order: 4,
+  glossary: {},
+  components,
+  alerts,
+  effects,
+  summaryRules,
+  openPoints,
+  drawing,
+});

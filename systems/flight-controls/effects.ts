@@ -1,0 +1,3 @@
+import type { EffectDefinition } from "@/systems/shared/defineSystem";
+
+export const effects: EffectDefinition[] = [];

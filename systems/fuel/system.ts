@@ -1,0 +1,20 @@
+import { defineSystem } from "@/systems/shared/defineSystem";
+import { alerts } from "./alerts";
+import { components } from "./components";
+import { drawing } from "./drawing";
+import { effects } from "./effects";
+import { openPoints } from "./openPoints";
+import { summaryRules } from "./summaryRules";
+
+export const fuel = defineSystem({
+  id: "fuel",
+  title: "Fuel",
+  order: 7,
+  glossary: {},
+  components,
+  alerts,
+  effects,
+  summaryRules,
+  openPoints,
+  drawing,
+});

@@ -1,0 +1,3 @@
+import type { ElementDefinition } from "@/systems/shared/defineSystem";
+
+export const drawing: ElementDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { ComponentDefinition } from "@/systems/shared/defineSystem";
+
+export const components: ComponentDefinition[] = [];
