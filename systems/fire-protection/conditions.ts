@@ -1,0 +1,61 @@
+import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
+import { APU_FIRE_DETECTED, matchHoldArmed } from "@/systems/shared/conditions";
+import { SIDES, type Side } from "@/systems/shared/sides";
+import { matchAnyFailed } from "@/systems/shared/sources";
+import type { Condition } from "@/types/condition";
+import {
+  BOTTLE_NUMBERS,
+  type BottleNumber,
+  CARGO_HOLDS,
+  getDischargeId,
+  getSideIds,
+} from "./ids";
+
+/**
+ * A fire is set and has been extinguished: by one bottle, or by both if it is
+ * persistent. A set discharge counts as delivered, because its precondition
+ * required a charged, powered bottle.
+ */
+export function matchEngineFireOut(side: Side): Condition {
+  const { fire, persistentFire, fireSwitch } = getSideIds(side);
+  const dischargeIds = BOTTLE_NUMBERS.map((bottleNumber) =>
+    getDischargeId(side, bottleNumber)
+  );
+  return {
+    failedIds: [fireSwitch],
+    anyOf: [
+      { failedIds: [persistentFire, ...dischargeIds] },
+      {
+        failedIds: [fire],
+        notFailedIds: [persistentFire],
+        allOf: [matchAnyFailed(...dischargeIds)],
+      },
+    ],
+  };
+}
+
+/** A fire is set and not yet extinguished, whether or not it is detected. */
+export function matchEngineFireBurning(side: Side): Condition {
+  const { fire, persistentFire } = getSideIds(side);
+  return {
+    allOf: [matchAnyFailed(fire, persistentFire)],
+    not: matchEngineFireOut(side),
+  };
+}
+
+/** The bottle has been discharged into either engine. */
+export function matchEngineBottleFired(bottleNumber: BottleNumber): Condition {
+  return matchAnyFailed(
+    ...SIDES.map((side) => getDischargeId(side, bottleNumber))
+  );
+}
+
+export const APU_BOTTLE_FIRED: Condition = {
+  allOf: [APU_FIRE_DETECTED],
+  operatingIds: [HOT_BATTERY_BUS],
+};
+
+export const CARGO_BOTTLES_FIRED: Condition = {
+  anyOf: CARGO_HOLDS.map(({ id }) => matchHoldArmed(id)),
+  operatingIds: [HOT_BATTERY_BUS],
+};
