@@ -1,0 +1,53 @@
+import type { Side } from "@/systems/shared/sides";
+import type { ComponentId } from "@/types/condition";
+
+type SideIds = Record<
+  | "engine"
+  | "gearbox"
+  | "eec"
+  | "eecChannelA"
+  | "eecChannelB"
+  | "eecAlternate"
+  | "pma"
+  | "fuelControl"
+  | "sparValve"
+  | "fuelPump"
+  | "fuelFilter"
+  | "fuelMeteringUnit"
+  | "fuelValve"
+  | "oilPump"
+  | "oilFilter"
+  | "oilCooler"
+  | "starter"
+  | "igniter1"
+  | "igniter2"
+  | "reverser"
+  | "surge",
+  ComponentId
+>;
+
+export function getSideIds({ id }: Side): SideIds {
+  return {
+    engine: `engine.${id}`,
+    gearbox: `engine.gearbox.${id}`,
+    eec: `engine.eec.${id}`,
+    eecChannelA: `engine.eec-channel.${id}-a`,
+    eecChannelB: `engine.eec-channel.${id}-b`,
+    eecAlternate: `engine.eec-alternate.${id}`,
+    pma: `engine.pma.${id}`,
+    fuelControl: `engine.fuel-control.${id}`,
+    sparValve: `fuel.spar-valve.${id}`,
+    fuelPump: `engine.fuel-pump.${id}`,
+    fuelFilter: `engine.fuel-filter.${id}`,
+    fuelMeteringUnit: `engine.fuel-metering-unit.${id}`,
+    fuelValve: `engine.fuel-valve.${id}`,
+    oilPump: `engine.oil-pump.${id}`,
+    oilFilter: `engine.oil-filter.${id}`,
+    oilCooler: `engine.oil-cooler.${id}`,
+    starter: `engine.starter.${id}`,
+    igniter1: `engine.igniter.${id}-1`,
+    igniter2: `engine.igniter.${id}-2`,
+    reverser: `engine.reverser.${id}`,
+    surge: `engine.surge.${id}`,
+  };
+}
