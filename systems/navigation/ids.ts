@@ -1,0 +1,92 @@
+import {
+  POSITIONS,
+  type Position,
+  SIDES,
+  type Side,
+} from "@/systems/shared/sides";
+import type { ComponentId } from "@/types/condition";
+
+type SideIds = Record<
+  | "iru"
+  | "ahru"
+  | "aoaVane"
+  | "inr"
+  | "gps"
+  | "ils"
+  | "dme"
+  | "radioAltimeter"
+  | "ccr"
+  | "surveillance"
+  | "instrumentBus"
+  | "dcBus"
+  | "ac115Bus",
+  ComponentId
+>;
+
+export const CAPTAIN_BUS = "electrical.instrument-bus.captain";
+const FIRST_OFFICER_BUS = "electrical.instrument-bus.first-officer";
+
+export function getSideIds({ id }: Side): SideIds {
+  return {
+    iru: `navigation.iru.${id}`,
+    ahru: `navigation.ahru.${id}`,
+    aoaVane: `navigation.aoa-vane.${id}`,
+    inr: `navigation.inr.${id}`,
+    gps: `navigation.gps.${id}`,
+    ils: `navigation.ils.${id}`,
+    dme: `navigation.dme.${id}`,
+    radioAltimeter: `navigation.radio-altimeter.${id}`,
+    ccr: `navigation.ccr.${id}`,
+    surveillance: `navigation.surveillance.${id}`,
+    instrumentBus: id === "left" ? CAPTAIN_BUS : FIRST_OFFICER_BUS,
+    dcBus: `electrical.dc-bus.${id}`,
+    ac115Bus: `electrical.ac-115-bus.${id}`,
+  };
+}
+
+export function getPitotId({ id }: Position): ComponentId {
+  return `navigation.pitot.${id}`;
+}
+
+export function getStaticId({ id }: Position): ComponentId {
+  return `navigation.static.${id}`;
+}
+
+export function getFmcId(fmcNumber: number): ComponentId {
+  return `navigation.fmc.${fmcNumber}`;
+}
+
+function listSideIds(key: keyof SideIds): ComponentId[] {
+  return SIDES.map((side) => getSideIds(side)[key]);
+}
+
+export const IRU_IDS = listSideIds("iru");
+export const AHRU_IDS = listSideIds("ahru");
+export const AOA_VANE_IDS = listSideIds("aoaVane");
+export const INR_IDS = listSideIds("inr");
+export const GPS_IDS = listSideIds("gps");
+export const ILS_IDS = listSideIds("ils");
+export const RADIO_ALTIMETER_IDS = listSideIds("radioAltimeter");
+export const CCR_IDS = listSideIds("ccr");
+export const SURVEILLANCE_IDS = listSideIds("surveillance");
+export const DC_BUS_IDS = listSideIds("dcBus");
+export const PITOT_IDS = POSITIONS.map(getPitotId);
+export const STATIC_IDS = POSITIONS.map(getStaticId);
+export const FMC_IDS = [1, 2, 3].map(getFmcId);
+
+export const INERTIAL_DATA = "navigation.inertial-data";
+export const VOTED_ALTITUDE = "navigation.voted-altitude";
+export const VOTED_AIRSPEED = "navigation.voted-airspeed";
+export const BACKUP_AIRSPEED = "navigation.backup-airspeed";
+export const BACKUP_ALTITUDE = "navigation.backup-altitude";
+export const ISFD = "navigation.isfd";
+export const VOR = "navigation.vor";
+export const FLIGHT_MANAGEMENT = "navigation.flight-management";
+export const ALTERNATE_NAVIGATION = "navigation.alternate-navigation";
+export const TRANSPONDER = "navigation.transponder";
+export const TCAS = "navigation.tcas";
+export const WEATHER_RADAR = "navigation.weather-radar";
+export const GPWS = "navigation.gpws";
+export const CAPTAIN_DISPLAYS = "navigation.displays.captain";
+export const FIRST_OFFICER_DISPLAYS = "navigation.displays.first-officer";
+export const EICAS = "navigation.eicas";
