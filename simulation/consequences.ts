@@ -1,4 +1,5 @@
 import type { Component } from "@/types/component";
+import type { ComponentId } from "@/types/condition";
 import type {
   Capability,
   CapabilityVerdict,
@@ -29,14 +30,29 @@ export function selectOpenPoints(
   );
 }
 
-/** The running backups that the crew would name. Their sub-parts have no `takeoverText`. */
+/** Sources that carry a degraded component in place of its normal ones. */
+function listSubstituteIds(
+  { normalState }: CompiledAircraft,
+  state: AircraftState
+): ComponentId[] {
+  return state.componentStates.flatMap(({ status, activeSourceIds }, index) => {
+    const normalSourceIds = normalState.componentStates[index].activeSourceIds;
+    return status === "degraded"
+      ? activeSourceIds.filter((id) => !normalSourceIds.includes(id))
+      : [];
+  });
+}
+
+/** Standby units that now run and sources that took over a load, if they have a `takeoverText`. */
 export function selectActiveBackups(
   aircraft: CompiledAircraft,
   state: AircraftState
 ): Component[] {
+  const substituteIds = listSubstituteIds(aircraft, state);
   return aircraft.content.components.filter(
     ({ id, takeoverText }) =>
-      takeoverText !== undefined && getStatus(state, id) === "backup"
+      takeoverText !== undefined &&
+      (getStatus(state, id) === "backup" || substituteIds.includes(id))
   );
 }
 

@@ -51,6 +51,8 @@ export type SymbolName =
   | "wheel";
 
 interface ElementBase {
+  /** Fixes how the element is drawn. Otherwise that follows the aircraft state. */
+  appearance?: Appearance;
   componentId: ComponentId | null;
   /** `step` joins two points with a horizontal then a vertical segment. */
   curve: "linear" | "step";
@@ -89,8 +91,6 @@ export interface ShapeElement extends ElementBase {
 
 export interface LabelElement extends ElementBase {
   anchor: "start" | "middle" | "end";
-  /** Fixes the color. Otherwise it follows `componentId`. */
-  appearance?: Appearance;
   fontSize: number;
   kind: "label";
   /** `\n` separates lines. The block is centered vertically on the anchor point. */
@@ -101,8 +101,6 @@ export type ArtworkStyle = "airframe" | "panel" | "stroke" | "fill";
 
 /** An airframe, a cutaway or a detail. It takes no taps. */
 export interface ArtworkElement extends ElementBase {
-  /** Fixes the color of a `stroke` or `fill`. Otherwise it follows `componentId`. */
-  appearance?: Appearance;
   /** Draws it over the shapes instead of under everything. */
   isForeground: boolean;
   kind: "artwork";

@@ -68,3 +68,11 @@ export const BUS_SOURCE_IDS: Record<Channel["name"], readonly ComponentId[]> = {
     LEFT_APU_GENERATOR,
   ],
 };
+
+/** The other channel on the same engine. */
+export const PARTNER_CHANNELS: Record<Channel["name"], Channel> = {
+  L1: L2,
+  L2: L1,
+  R1: R2,
+  R2: R1,
+};

@@ -9,14 +9,7 @@ import {
   INSTRUMENT_BUS_IDS,
 } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
-import {
-  CENTER,
-  LEFT,
-  type Position,
-  RIGHT,
-  SIDES,
-  type Side,
-} from "@/systems/shared/sides";
+import { LEFT, SIDES, type Side } from "@/systems/shared/sides";
 import { matchAnyFailed } from "@/systems/shared/sources";
 import { CHANNELS, type Channel } from "./channels";
 import { BATTERY_DISCHARGING } from "./conditions";
@@ -31,6 +24,7 @@ import {
   TRU_C1,
   TRU_C2,
 } from "./ids";
+import { PMGS, type Pmg } from "./pmgs";
 
 const GENERATOR_LABELS = { unavailable: "Offline" };
 
@@ -85,13 +79,14 @@ function defineApuGenerator(side: Side): ComponentDefinition {
   };
 }
 
-function definePmg(
-  position: Position,
-  engineSide: Side,
-  cabinetName: string
-): ComponentDefinition {
+function definePmg({
+  id,
+  position,
+  engineSide,
+  cabinetName,
+}: Pmg): ComponentDefinition {
   return {
-    id: `electrical.pmg.${position.id}`,
+    id,
     name: `${position.title} flight control PMG`,
     description: `A small permanent magnet generator on the ${engineSide.id} engine. It powers flight control cabinet ${cabinetName} directly, whatever happens to the buses.`,
     kind: "generator",
@@ -158,8 +153,6 @@ export const components: ComponentDefinition[] = [
   ...CHANNELS.map(defineDriveFault),
   ...SIDES.map(defineApuGenerator),
   ...standbySources,
-  definePmg(LEFT, LEFT, "L"),
-  definePmg(CENTER, LEFT, "C1"),
-  definePmg(RIGHT, RIGHT, "R"),
+  ...PMGS.map(definePmg),
   ...distributionComponents,
 ];

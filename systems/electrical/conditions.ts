@@ -1,6 +1,8 @@
-import { createPair } from "@/systems/shared/sources";
-import type { Condition } from "@/types/condition";
+import { ENGINE_GENERATOR_IDS } from "@/systems/shared/conditions";
+import { createPair, matchAnyOperating } from "@/systems/shared/sources";
+import type { ComponentId, Condition } from "@/types/condition";
 import {
+  APU_GENERATOR_IDS,
   BACKUP_BUS,
   CAPTAIN_BUS,
   MAIN_AC,
@@ -34,4 +36,23 @@ export const RAT_POWER_ONLY: Condition = {
 export const BATTERY_POWER_ONLY: Condition = {
   all: [MAIN_AC],
   allOf: [BATTERY_FEEDS_INSTRUMENTS],
+};
+
+export function matchGeneratorsLost(minimumCount: number): Condition {
+  return { atLeast: { minimumCount, ids: ENGINE_GENERATOR_IDS } };
+}
+
+/** `generator` is the only source of the main buses. */
+export function matchLastGenerator(generator: ComponentId): Condition {
+  return {
+    operatingIds: [generator, MAIN_AC],
+    all: [...ENGINE_GENERATOR_IDS, ...APU_GENERATOR_IDS].filter(
+      (id) => id !== generator
+    ),
+  };
+}
+
+export const APU_FEEDS_BUSES: Condition = {
+  operatingIds: [MAIN_AC],
+  allOf: [matchAnyOperating(...APU_GENERATOR_IDS)],
 };

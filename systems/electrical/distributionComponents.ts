@@ -19,6 +19,7 @@ import {
 } from "./channels";
 import {
   BACKUP_BUS,
+  BUS_CONTROL_UNITS,
   CAPTAIN_BUS,
   FIRST_OFFICER_BUS,
   getSideIds,
@@ -29,7 +30,7 @@ import {
   TRU_C1,
   TRU_C2,
 } from "./ids";
-import { BUS_LOADS, MOTOR_LOADS } from "./loads";
+import { ATRU_PUMPS, BUS_LOADS } from "./loads";
 
 function defineMainBus({ name, bus }: Channel): ComponentDefinition {
   return {
@@ -48,7 +49,7 @@ function defineAtru({ name, side, bus, atru }: Channel): ComponentDefinition {
   return {
     id: atru,
     name: `ATRU ${name}`,
-    description: `An auto-transformer rectifier that makes ±270 Vdc for large motors: here, ${MOTOR_LOADS[name]}. It runs hot and needs the ${side.id} liquid cooling loop.`,
+    description: `An auto-transformer rectifier that makes ±270 Vdc for large motors: here, ${ATRU_PUMPS[name]} and cabin air compressor ${name}. It runs hot and needs the ${side.id} liquid cooling loop.`,
     kind: "bus",
     sources: [bus, `air.liquid-loop.${side.id}`],
     statusLabels: { unavailable: "Shut down" },
@@ -169,7 +170,7 @@ const standbyDistribution: ComponentDefinition[] = [
     sourceCitation: TRAINING_MATERIAL,
   },
   {
-    id: "electrical.bpcu",
+    id: BUS_CONTROL_UNITS,
     name: "Bus power control units",
     description:
       "Two computers that choose each bus’s source and shed loads to fit the power available. Either one is enough.",

@@ -15,6 +15,7 @@ export const TRU_C1 = "electrical.tru.c1";
 export const TRU_C2 = "electrical.tru.c2";
 export const CAPTAIN_BUS = "electrical.instrument-bus.captain";
 export const FIRST_OFFICER_BUS = "electrical.instrument-bus.first-officer";
+export const BUS_CONTROL_UNITS = "electrical.bpcu";
 export const HOT_BATTERY_BUS = "electrical.hot-battery-bus";
 
 type SideIds = Record<

@@ -8,10 +8,10 @@ export const BUS_LOADS: Record<Channel["name"], string> = {
   R2: "ATRU R2, the left forward fuel pump, stabilizer channel R2 and spoilers 4 and 11",
 };
 
-/** The large motors on each ATRU. */
-export const MOTOR_LOADS: Record<Channel["name"], string> = {
-  L1: "center hydraulic pump C1 and cabin air compressor L1",
-  L2: "the right demand pump and cabin air compressor L2",
-  R1: "center hydraulic pump C2 and cabin air compressor R1",
-  R2: "the left demand pump and cabin air compressor R2",
+/** The hydraulic pump on each ATRU. Each also drives the cabin air compressor of its own name. */
+export const ATRU_PUMPS: Record<Channel["name"], string> = {
+  L1: "center pump C1",
+  L2: "the right demand pump",
+  R1: "center pump C2",
+  R2: "the left demand pump",
 };

@@ -1,3 +1,153 @@
+import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
+import { Priority } from "@/systems/shared/priorities";
+import {
+  getOppositeSide,
+  LEFT,
+  SIDES,
+  type Side,
+} from "@/systems/shared/sides";
 import type { SummaryRule } from "@/types/content";
+import { matchOnlySystemsLost } from "./conditions";
+import {
+  C1_PUMP,
+  C2_PUMP,
+  CENTER_FLIGHT_CONTROLS,
+  CENTER_RESERVOIR,
+  CENTER_SYSTEM,
+  getSideIds,
+  LEFT_SYSTEM,
+  NOSE_GEAR_VALVE,
+  RAT_PUMP,
+  RIGHT_SYSTEM,
+} from "./ids";
 
-export const summaryRules: SummaryRule[] = [];
+const ELECTRIC_SURFACE_IDS = [
+  "stabilizer",
+  "spoiler.4",
+  "spoiler.5",
+  "spoiler.10",
+  "spoiler.11",
+].map((name) => `flight-control.${name}`);
+
+const tripleLossRules: SummaryRule[] = [
+  {
+    condition: {
+      all: [...HYDRAULIC_SYSTEM_IDS, CENTER_FLIGHT_CONTROLS],
+      operatingIds: ELECTRIC_SURFACE_IDS,
+    },
+    sentence:
+      "No hydraulics: the stabilizer gives pitch and two electric spoiler pairs give roll.",
+    priority: Priority.emergency + 36,
+  },
+  {
+    condition: { all: [...HYDRAULIC_SYSTEM_IDS, CENTER_FLIGHT_CONTROLS] },
+    sentence:
+      "No hydraulic pressure is left, and not even all of the electric surfaces still move.",
+    priority: Priority.emergency + 35,
+  },
+  {
+    condition: { all: HYDRAULIC_SYSTEM_IDS, operatingIds: [RAT_PUMP] },
+    sentence:
+      "All three hydraulic systems are low. The RAT feeds the center flight controls.",
+    priority: Priority.emergency + 20,
+  },
+];
+
+function defineSystemLossRules(side: Side): SummaryRule[] {
+  const { engine, demandPump, reservoir, system } = getSideIds(side);
+  const oppositeSide = getOppositeSide(side);
+  const spoilerPairs = side === LEFT ? "one spoiler pair" : "two spoiler pairs";
+  return [
+    {
+      condition: matchOnlySystemsLost(system, CENTER_SYSTEM),
+      sentence: `${side.title} and center hydraulics are lost. Only the ${oppositeSide.id} system keeps its pressure.`,
+      priority: Priority.severe + 61,
+    },
+    {
+      condition: {
+        all: [engine, demandPump],
+        none: [reservoir],
+        allOf: [matchOnlySystemsLost(system)],
+      },
+      sentence: `The ${side.id} engine and demand pump are both out, so ${side.id} hydraulics are lost.`,
+      priority: Priority.major + 75,
+    },
+    {
+      condition: matchOnlySystemsLost(system),
+      sentence: `${side.title} hydraulics are lost, and with them the ${side.id} reverser and ${spoilerPairs}.`,
+      priority: Priority.major + 20,
+    },
+  ];
+}
+
+function defineSidePumpRules(side: Side): SummaryRule[] {
+  const { enginePump, demandPump } = getSideIds(side);
+  return [
+    {
+      condition: { failedIds: [enginePump], operatingIds: [demandPump] },
+      sentence: `The ${side.id} demand pump has taken over, so the ${side.id} system keeps full pressure.`,
+      priority: Priority.redundancy + 60,
+    },
+    {
+      condition: { failedIds: [demandPump], operatingIds: [enginePump] },
+      sentence: `The ${side.id} system rests on its engine pump alone. No alert shows the lost backup.`,
+      priority: Priority.redundancy + 20,
+    },
+  ];
+}
+
+const centerRules: SummaryRule[] = [
+  {
+    condition: {
+      allOf: [matchOnlySystemsLost(CENTER_SYSTEM)],
+      operatingIds: ["high-lift.flap-drive", "high-lift.slat-drive"],
+      none: ["gear.alternate-pump"],
+    },
+    sentence:
+      "Center hydraulics are lost: electric flaps and alternate gear extension remain.",
+    priority: Priority.major + 31,
+  },
+  {
+    condition: matchOnlySystemsLost(CENTER_SYSTEM),
+    sentence:
+      "Center hydraulics are lost, and with them normal flap drive and gear extension.",
+    priority: Priority.major + 30,
+  },
+  {
+    condition: { failedIds: [NOSE_GEAR_VALVE], none: [CENTER_RESERVOIR] },
+    sentence:
+      "A stuck valve cuts pressure to the slats, flaps, nose gear and steering.",
+    priority: Priority.major + 10,
+  },
+  {
+    condition: { failedIds: [C1_PUMP], operatingIds: [C2_PUMP] },
+    sentence:
+      "Pump C2 has taken over, so the center system keeps full pressure.",
+    priority: Priority.redundancy + 60,
+  },
+  {
+    condition: { failedIds: [C2_PUMP], operatingIds: [C1_PUMP] },
+    sentence:
+      "Pump C1 holds the center system alone, with no second pump behind it.",
+    priority: Priority.redundancy + 55,
+  },
+  {
+    condition: { failedIds: [RAT_PUMP] },
+    sentence:
+      "The RAT can no longer pump for the flight controls. No alert shows it.",
+    priority: Priority.redundancy + 20,
+  },
+];
+
+export const summaryRules: SummaryRule[] = [
+  ...tripleLossRules,
+  {
+    condition: matchOnlySystemsLost(LEFT_SYSTEM, RIGHT_SYSTEM),
+    sentence:
+      "Left and right hydraulics are lost. Only the center system keeps its pressure.",
+    priority: Priority.severe + 60,
+  },
+  ...SIDES.flatMap(defineSystemLossRules),
+  ...centerRules,
+  ...SIDES.flatMap(defineSidePumpRules),
+];

@@ -1,0 +1,57 @@
+import { Colors, StatusColors } from "@/constants/colors";
+import { VIEW_BOX } from "@/systems/shared/defineSystem";
+import { createBounds, fitUnitPath } from "@/systems/shared/pathData";
+import type { Appearance, Point, ShapeElement } from "@/types/drawing";
+import { createCirclePath, type PathPrimitive } from "./primitives";
+
+const BADGE_RADIUS = 5.5;
+const CROSS = "M-0.38,-0.38 L0.38,0.38 M0.38,-0.38 L-0.38,0.38";
+const RIGHT_HALF_DISC = "M0,-0.8 C1.06,-0.8 1.06,0.8 0,0.8 Z";
+
+/** The outline's vertex farthest to the upper right, kept inside the viewBox. */
+function getBadgeCenter({ badgePoint, points }: ShapeElement): Point {
+  const [x, y] =
+    badgePoint ??
+    points.reduce((best, point) =>
+      point[0] - point[1] > best[0] - best[1] ? point : best
+    );
+  return [Math.min(x, VIEW_BOX.w - BADGE_RADIUS), Math.max(y, BADGE_RADIUS)];
+}
+
+/** The cross of a failed part or the half-filled disc of a degraded one. */
+export function createBadgePaths(
+  shape: ShapeElement,
+  appearance: Appearance
+): PathPrimitive[] {
+  const hasBadge = appearance === "failed" || appearance === "degraded";
+  if (!hasBadge || shape.symbol === "marker" || shape.symbol === "fire") {
+    return [];
+  }
+  const center = getBadgeCenter(shape);
+  const bounds = createBounds(center, 2 * BADGE_RADIUS, 2 * BADGE_RADIUS);
+  const color = StatusColors[appearance];
+  if (appearance === "failed") {
+    return [
+      {
+        d: createCirclePath(center, BADGE_RADIUS),
+        fill: color,
+        stroke: Colors.background,
+        strokeWidth: 1,
+      },
+      {
+        d: fitUnitPath(CROSS, bounds),
+        stroke: Colors.onAccent,
+        strokeWidth: 1.5,
+      },
+    ];
+  }
+  return [
+    {
+      d: createCirclePath(center, BADGE_RADIUS * 0.8),
+      fill: Colors.background,
+      stroke: color,
+      strokeWidth: 1,
+    },
+    { d: fitUnitPath(RIGHT_HALF_DISC, bounds), fill: color },
+  ];
+}
