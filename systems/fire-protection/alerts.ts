@@ -5,7 +5,7 @@ import {
   APU_BOTTLE_FIRED,
   CARGO_BOTTLES_FIRED,
   matchEngineBottleFired,
-  matchEngineFireBurning,
+  matchEngineFireDetected,
 } from "./conditions";
 import {
   APU_BOTTLE,
@@ -33,10 +33,7 @@ function defineEngineAlerts(side: Side): AlertDefinition[] {
     {
       ...FIRE_WARNING,
       text: `FIRE ENG ${side.letter}`,
-      condition: {
-        allOf: [matchEngineFireBurning(side)],
-        operatingIds: [detection],
-      },
+      condition: matchEngineFireDetected(side),
       meaning: `A fire is detected in the ${side.id} engine.`,
     },
     {

@@ -4,11 +4,15 @@ import { SIDES, type Side } from "@/systems/shared/sides";
 import { matchAnyFailed } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import {
-  BOTTLE_NUMBERS,
+  APU_BOTTLE,
   type BottleNumber,
+  CARGO_BOTTLE_IDS,
   CARGO_HOLDS,
   getDischargeId,
+  getEngineBottleId,
+  getOtherBottleNumber,
   getSideIds,
+  listDischargeIds,
 } from "./ids";
 
 /**
@@ -18,9 +22,7 @@ import {
  */
 export function matchEngineFireOut(side: Side): Condition {
   const { fire, persistentFire, fireSwitch } = getSideIds(side);
-  const dischargeIds = BOTTLE_NUMBERS.map((bottleNumber) =>
-    getDischargeId(side, bottleNumber)
-  );
+  const dischargeIds = listDischargeIds(side);
   return {
     failedIds: [fireSwitch],
     anyOf: [
@@ -43,6 +45,21 @@ export function matchEngineFireBurning(side: Side): Condition {
   };
 }
 
+export function matchEngineFireDetected(side: Side): Condition {
+  return {
+    allOf: [matchEngineFireBurning(side)],
+    operatingIds: [getSideIds(side).detection],
+  };
+}
+
+/** Bottle `bottleNumber` can be discharged and the other engine bottle cannot. */
+export function matchLastEngineBottle(bottleNumber: BottleNumber): Condition {
+  return {
+    operatingIds: [getEngineBottleId(bottleNumber)],
+    all: [getEngineBottleId(getOtherBottleNumber(bottleNumber))],
+  };
+}
+
 /** The bottle has been discharged into either engine. */
 export function matchEngineBottleFired(bottleNumber: BottleNumber): Condition {
   return matchAnyFailed(
@@ -58,4 +75,15 @@ export const APU_BOTTLE_FIRED: Condition = {
 export const CARGO_BOTTLES_FIRED: Condition = {
   anyOf: CARGO_HOLDS.map(({ id }) => matchHoldArmed(id)),
   operatingIds: [HOT_BATTERY_BUS],
+};
+
+/** The APU bottle has fired, and was charged when it did. */
+export const APU_AGENT_DELIVERED: Condition = {
+  allOf: [APU_BOTTLE_FIRED],
+  notFailedIds: [APU_BOTTLE],
+};
+
+/** No cargo bottle has both pressure and power. */
+export const CARGO_AGENT_UNAVAILABLE: Condition = {
+  anyOf: [{ failedIds: CARGO_BOTTLE_IDS }, { all: [HOT_BATTERY_BUS] }],
 };

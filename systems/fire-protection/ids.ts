@@ -9,6 +9,7 @@ export const APU_FIRE_SWITCH = "fire.apu-switch";
 export const APU_BOTTLE = "fire.apu-bottle";
 export const HIGH_RATE_BOTTLES = "fire.cargo-bottle.high-rate";
 export const LOW_RATE_BOTTLES = "fire.cargo-bottle.low-rate";
+export const CARGO_BOTTLE_IDS = [HIGH_RATE_BOTTLES, LOW_RATE_BOTTLES];
 export const WHEEL_WELL_FIRE = "fire.wheel-well-fire";
 export const WHEEL_WELL_OVERHEAT = "fire.wheel-well-overheat";
 export const WHEEL_WELL_DETECTION = "fire.wheel-well-detection";
@@ -34,6 +35,11 @@ export const CARGO_HOLDS = [
   },
 ] as const;
 export type CargoHold = (typeof CARGO_HOLDS)[number];
+
+export const CARGO_FIRE_IDS = CARGO_HOLDS.map(({ fire }) => fire);
+export const CARGO_DETECTION_IDS = CARGO_HOLDS.map(
+  ({ detection }) => detection
+);
 
 export const CREW_RESTS = [
   { doorNumber: 1, smoke: "fire.crew-rest-smoke.door-1" },
@@ -68,9 +74,35 @@ export function getEngineBottleId(bottleNumber: BottleNumber): ComponentId {
   return `fire.engine-bottle.${bottleNumber}`;
 }
 
+export const ENGINE_BOTTLE_IDS = BOTTLE_NUMBERS.map(getEngineBottleId);
+
+export function getOtherBottleNumber(bottleNumber: BottleNumber): BottleNumber {
+  return bottleNumber === 1 ? 2 : 1;
+}
+
 export function getDischargeId(
   side: Side,
   bottleNumber: BottleNumber
 ): ComponentId {
   return `fire.engine-discharge.${side.id}-${bottleNumber}`;
+}
+
+export function listDischargeIds(side: Side): ComponentId[] {
+  return BOTTLE_NUMBERS.map((bottleNumber) =>
+    getDischargeId(side, bottleNumber)
+  );
+}
+
+interface Loop {
+  id: ComponentId;
+  letter: "A" | "B";
+  otherId: ComponentId;
+  otherLetter: "A" | "B";
+}
+
+export function listLoops(loopA: ComponentId, loopB: ComponentId): Loop[] {
+  return [
+    { id: loopA, letter: "A", otherId: loopB, otherLetter: "B" },
+    { id: loopB, letter: "B", otherId: loopA, otherLetter: "A" },
+  ];
 }

@@ -1,0 +1,270 @@
+import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
+import { getSideIds as getEngineIds } from "@/systems/engines/ids";
+import { ENGINE_IDS } from "@/systems/shared/conditions";
+import { Priority } from "@/systems/shared/priorities";
+import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
+import type { SummaryRule } from "@/types/content";
+import {
+  matchEngineFireBurning,
+  matchEngineFireOut,
+  matchLastEngineBottle,
+} from "./conditions";
+import {
+  BOTTLE_NUMBERS,
+  type BottleNumber,
+  ENGINE_BOTTLE_IDS,
+  getDischargeId,
+  getEngineBottleId,
+  getOtherBottleNumber,
+  getSideIds,
+  listDischargeIds,
+  listLoops,
+} from "./ids";
+
+const BOTH_ENGINES_BURNING = { allOf: SIDES.map(matchEngineFireBurning) };
+
+const dualFireRules: SummaryRule[] = [
+  {
+    condition: { ...BOTH_ENGINES_BURNING, all: ENGINE_IDS },
+    sentence:
+      "Both engines are on fire and neither is running, so the airplane is gliding.",
+    priority: Priority.emergency + 84,
+  },
+  {
+    condition: { ...BOTH_ENGINES_BURNING, operatingIds: ENGINE_BOTTLE_IDS },
+    sentence:
+      "Both engines are on fire, with only two bottles to share between them.",
+    priority: Priority.emergency + 59,
+  },
+  ...BOTTLE_NUMBERS.map((bottleNumber) => ({
+    condition: {
+      ...BOTH_ENGINES_BURNING,
+      ...matchLastEngineBottle(bottleNumber),
+    },
+    sentence: `Both engines are on fire. Bottle ${bottleNumber} is the last, and can go to only one of them.`,
+    priority: Priority.emergency + 59,
+  })),
+  {
+    condition: { ...BOTH_ENGINES_BURNING, all: ENGINE_BOTTLE_IDS },
+    sentence:
+      "Both engines are on fire, and the crew has no bottle left to fire into either.",
+    priority: Priority.emergency + 59,
+  },
+];
+
+/** A fire for which the drill is not started, cannot succeed or leaves no engine. */
+function defineCompoundFireRules(side: Side): SummaryRule[] {
+  const { persistentFire, detection, fireSwitch } = getSideIds(side);
+  const burning = matchEngineFireBurning(side);
+  return [
+    {
+      condition: { allOf: [burning], all: ENGINE_IDS },
+      sentence: `The ${side.id} engine is on fire and neither engine is running, so the airplane is gliding.`,
+      priority: Priority.emergency + 83,
+    },
+    {
+      condition: {
+        allOf: [burning],
+        all: [detection],
+        notFailedIds: [fireSwitch],
+      },
+      sentence: `The ${side.id} engine is on fire, but with both loops lost no warning tells the crew.`,
+      priority: Priority.emergency + 58,
+    },
+    {
+      condition: { allOf: [burning], all: [HOT_BATTERY_BUS] },
+      sentence: `The ${side.id} engine is on fire, and with the hot battery bus dead no bottle will fire.`,
+      priority: Priority.emergency + 57,
+    },
+    {
+      condition: { allOf: [burning], all: ENGINE_BOTTLE_IDS },
+      sentence: `The ${side.id} engine is on fire, and no bottle is left to fight it.`,
+      priority: Priority.emergency + 56,
+    },
+    ...BOTTLE_NUMBERS.map((bottleNumber) => ({
+      condition: {
+        failedIds: [persistentFire],
+        notFailedIds: listDischargeIds(side),
+        allOf: [matchLastEngineBottle(bottleNumber)],
+      },
+      sentence: `The ${side.id} engine fire will take two bottles, and only bottle ${bottleNumber} is left.`,
+      priority: Priority.emergency + 55,
+    })),
+  ];
+}
+
+/** The steps of the drill before a bottle is discharged, latest first. */
+function defineDrillRules(side: Side): SummaryRule[] {
+  const { fire, persistentFire, fireSwitch } = getSideIds(side);
+  const { engine, fuelControl } = getEngineIds(side);
+  const burning = matchEngineFireBurning(side);
+  return [
+    {
+      condition: {
+        allOf: [burning],
+        failedIds: [fireSwitch],
+        operatingIds: ENGINE_BOTTLE_IDS,
+      },
+      sentence: `The ${side.id} engine is isolated but still burns. Both bottles are armed, ready to fire.`,
+      priority: Priority.emergency + 51,
+    },
+    ...BOTTLE_NUMBERS.map((bottleNumber) => ({
+      condition: {
+        allOf: [burning, matchLastEngineBottle(bottleNumber)],
+        failedIds: [fireSwitch],
+      },
+      sentence: `The ${side.id} engine is isolated but still burns. Only bottle ${bottleNumber} is left to fire.`,
+      priority: Priority.emergency + 51,
+    })),
+    {
+      condition: {
+        allOf: [burning],
+        failedIds: [fuelControl],
+        notFailedIds: [fireSwitch],
+      },
+      sentence: `Fuel is cut off, but the ${side.id} engine still burns. Its fire switch is not yet pulled.`,
+      priority: Priority.emergency + 50,
+    },
+    {
+      condition: {
+        failedIds: [persistentFire],
+        operatingIds: [engine, ...ENGINE_BOTTLE_IDS],
+      },
+      sentence: `The ${side.id} engine is on fire and still running. This fire will take both bottles.`,
+      priority: Priority.emergency + 49,
+    },
+    {
+      condition: { failedIds: [fire], operatingIds: [engine] },
+      sentence: `The ${side.id} engine is on fire, and keeps running until the crew shuts it down.`,
+      priority: Priority.emergency + 48,
+    },
+    {
+      condition: {
+        allOf: [burning],
+        all: [engine],
+        notFailedIds: [fireSwitch],
+      },
+      sentence: `The ${side.id} engine has stopped and is on fire. Only its fire switch will isolate it.`,
+      priority: Priority.emergency + 48,
+    },
+  ];
+}
+
+function defineDischargeRules(
+  side: Side,
+  bottleNumber: BottleNumber
+): SummaryRule[] {
+  const { fire, persistentFire } = getSideIds(side);
+  const failedIds = [getDischargeId(side, bottleNumber)];
+  const otherNumber = getOtherBottleNumber(bottleNumber);
+  const operatingIds = [getEngineBottleId(otherNumber)];
+  return [
+    {
+      condition: {
+        failedIds,
+        operatingIds,
+        allOf: [matchEngineFireBurning(side)],
+      },
+      sentence: `The ${side.id} engine still burns after bottle ${bottleNumber}. Bottle ${otherNumber} is the last for either engine.`,
+      priority: Priority.emergency + 52,
+    },
+    {
+      condition: { failedIds, operatingIds, allOf: [matchEngineFireOut(side)] },
+      sentence: `Bottle ${bottleNumber} has put the ${side.id} engine fire out. Bottle ${otherNumber} is left for either engine.`,
+      priority: Priority.major + 69,
+    },
+    {
+      condition: {
+        failedIds,
+        operatingIds,
+        notFailedIds: [fire, persistentFire],
+      },
+      sentence: `The ${side.id} engine is shut down and bottle ${bottleNumber} is spent, with no fire. Bottle ${otherNumber} is left.`,
+      priority: Priority.major + 68,
+    },
+  ];
+}
+
+function defineIsolatedEngineRules(side: Side): SummaryRule[] {
+  const { fire, persistentFire, fireSwitch } = getSideIds(side);
+  return [
+    {
+      condition: { allOf: [matchEngineFireOut(side)], all: ENGINE_BOTTLE_IDS },
+      sentence: `The ${side.id} engine fire is out. No bottle is left for a fire in the ${getOppositeSide(side).id} engine.`,
+      priority: Priority.major + 69,
+    },
+    {
+      condition: {
+        failedIds: [fireSwitch],
+        notFailedIds: [fire, persistentFire],
+        all: ENGINE_BOTTLE_IDS,
+      },
+      sentence: `The ${side.id} engine is shut down, and no bottle is left if either engine catches fire.`,
+      priority: Priority.major + 68,
+    },
+    {
+      condition: { failedIds: [fireSwitch] },
+      sentence: `The fire switch has stopped the ${side.id} engine: no fuel, hydraulic fluid or generators.`,
+      priority: Priority.major + 60,
+    },
+  ];
+}
+
+function defineDetectionRules(side: Side): SummaryRule[] {
+  const { overheat, loopA, loopB, detection } = getSideIds(side);
+  const { engine } = getEngineIds(side);
+  return [
+    {
+      condition: { failedIds: [overheat], all: [detection] },
+      sentence: `The ${side.id} engine is overheating, but with both loops lost no caution tells the crew.`,
+      priority: Priority.major + 6,
+    },
+    {
+      condition: { failedIds: [overheat], operatingIds: [detection, engine] },
+      sentence: `The ${side.id} engine is overheating. It needs less thrust or a shutdown, but no bottle.`,
+      priority: Priority.major + 5,
+    },
+    {
+      condition: { all: [detection] },
+      sentence: `Both ${side.id} engine loops are lost. A fire or overheat there would go unannounced.`,
+      priority: Priority.minor + 64,
+    },
+    ...listLoops(loopA, loopB).map(({ id, letter, otherId, otherLetter }) => ({
+      condition: { failedIds: [id], operatingIds: [otherId] },
+      sentence: `Loop ${otherLetter} alone watches the ${side.id} engine for fire. No alert shows that loop ${letter} is lost.`,
+      priority: Priority.redundancy + 15,
+    })),
+  ];
+}
+
+function defineBottleRule(bottleNumber: BottleNumber): SummaryRule {
+  const otherNumber = getOtherBottleNumber(bottleNumber);
+  return {
+    condition: {
+      failedIds: [getEngineBottleId(bottleNumber)],
+      operatingIds: [getEngineBottleId(otherNumber)],
+    },
+    sentence: `Fire bottle ${bottleNumber} has lost its pressure. Bottle ${otherNumber} is the only one for both engines.`,
+    priority: Priority.minor + 10,
+  };
+}
+
+export const engineSummaryRules: SummaryRule[] = [
+  ...dualFireRules,
+  ...SIDES.flatMap((side) => [
+    ...defineCompoundFireRules(side),
+    ...defineDrillRules(side),
+    ...BOTTLE_NUMBERS.flatMap((bottleNumber) =>
+      defineDischargeRules(side, bottleNumber)
+    ),
+    ...defineIsolatedEngineRules(side),
+    ...defineDetectionRules(side),
+  ]),
+  {
+    condition: { failedIds: ENGINE_BOTTLE_IDS },
+    sentence:
+      "Both engine bottles have lost pressure. Nothing is left to put out an engine fire.",
+    priority: Priority.minor + 65,
+  },
+  ...BOTTLE_NUMBERS.map(defineBottleRule),
+];
