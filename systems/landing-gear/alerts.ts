@@ -2,14 +2,12 @@ import type { AlertDefinition } from "@/systems/shared/defineSystem";
 import { SIDES, type Side } from "@/systems/shared/sides";
 import { matchAnyLost } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
-import { DOWN_SELECTED, matchLegDown } from "./conditions";
+import { DOORS_OPEN, DOWN_SELECTED, matchLegDown } from "./conditions";
 import {
-  ALTERNATE_PUMP,
   ANTISKID,
   AUTOBRAKE,
   BRAKE_IDS,
   BRAKE_OVERHEAT,
-  DOORS,
   getSideIds,
   LEG_IDS,
   LEVER_DOWN,
@@ -78,9 +76,7 @@ export const alerts: AlertDefinition[] = [
   {
     text: "GEAR DOOR",
     level: "advisory",
-    condition: {
-      anyOf: [{ failedIds: [DOORS] }, { operatingIds: [ALTERNATE_PUMP] }],
-    },
+    condition: DOORS_OPEN,
     meaning: "At least one landing gear door is not closed.",
   },
   {

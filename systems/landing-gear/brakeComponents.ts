@@ -11,6 +11,9 @@ import {
   type BrakeChannel,
   getBrakeId,
   getSideIds,
+  HOT_BATTERY_BUS,
+  INERTIAL_DATA,
+  listSideChannels,
   PARKING_BRAKE,
   TIRE_PRESSURE_LOSS,
 } from "./ids";
@@ -23,9 +26,7 @@ function defineControlUnit(side: Side): ComponentDefinition {
     name: `${side.title} brake control unit`,
     description: `A brake system control unit (BSCU). It turns pedal, autobrake and antiskid demands into commands for all four brakes of the ${side.id} main gear.`,
     kind: "computer",
-    sources: BRAKE_CHANNELS.filter((channel) => channel.side === side).map(
-      ({ powerSupply }) => powerSupply
-    ),
+    sources: listSideChannels(side).map(({ powerSupply }) => powerSupply),
     sourceLogic: "any",
     statusLabels: { degraded: "On one power supply" },
     sourceCitation: TRAINING_MATERIAL,
@@ -46,7 +47,7 @@ function defineBrakeChannel({
       id: powerSupply,
       name: `${side.title} ${position} brake supply`,
       description: `An electric brake power supply unit (EBPSU) that steps 28 Vdc up for ${brakeNames}. If its transformer rectifier is lost, it draws on the hot battery bus.`,
-      sources: [tru, "electrical.hot-battery-bus"],
+      sources: [tru, HOT_BATTERY_BUS],
       sourceLogic: "priority",
       statusLabels: { degraded: "On hot battery bus" },
       sourceCitation: MANUAL,
@@ -103,7 +104,7 @@ export const brakeComponents: ComponentDefinition[] = [
     description:
       "Brakes at a chosen rate after touchdown, or fully in a rejected takeoff. It needs antiskid, inertial data and one of the two common computing cabinets.",
     kind: "computer",
-    sources: [ANTISKID, "navigation.inertial-data"],
+    sources: [ANTISKID, INERTIAL_DATA],
     inhibitCondition: BOTH_CCRS_LOST,
     statusLabels: { normal: "Armed", unavailable: "Disarmed" },
     sourceCitation: citeManual("14.20.4"),

@@ -14,19 +14,21 @@ import {
   AIR_GROUND_SENSING,
   ALTERNATE_PUMP,
   ALTERNATE_SWITCH,
+  BRACES,
+  type Brace,
+  CENTER_SYSTEM,
   DOORS,
   getSideIds,
+  HOT_BATTERY_BUS,
   LEVER_DOWN,
   NORMAL_EXTENSION,
+  NOSE_GEAR_VALVE,
   NOSE_LEG,
   RETRACTION,
   STEERING,
 } from "./ids";
 
-const CENTER_SYSTEM = "hydraulic.system.center";
-const NOSE_GEAR_VALVE_OPEN = {
-  notFailed: "hydraulic.isolation-valve.nose-gear",
-};
+const NOSE_GEAR_VALVE_OPEN = { notFailed: NOSE_GEAR_VALVE };
 const GEAR_CITATION = citeManual("14.20.1");
 const EXTENSION_CITATION = citeManual("14.20.2");
 const STEERING_CITATION = citeManual("14.20.3");
@@ -53,18 +55,13 @@ function createLegLabelRules(legId: ComponentId): StatusLabelRule[] {
   ];
 }
 
-function defineBrace(
-  side: Side,
-  braceType: "drag" | "side"
-): ComponentDefinition {
-  const sideIds = getSideIds(side);
-  const id = sideIds[`${braceType}Brace`];
+function defineBrace({ id, side, leg, braceType }: Brace): ComponentDefinition {
   const loadDirection = braceType === "drag" ? "fore-and-aft" : "sideways";
   return {
     id,
     name: `${side.title} gear ${braceType} brace`,
     description: `One of two folding braces that lock the ${side.id} main gear down. This one takes the ${loadDirection} loads. A fault shows only once the gear is lowered.`,
-    sources: [sideIds.leg],
+    sources: [leg],
     statusLabels: {
       normal: "Ready to lock",
       unavailable: "Gear not down",
@@ -72,7 +69,7 @@ function defineBrace(
     },
     statusLabelRules: [
       {
-        condition: { operatingIds: [id], allOf: [matchLegDown(sideIds.leg)] },
+        condition: { operatingIds: [id], allOf: [matchLegDown(leg)] },
         label: "Locked",
       },
     ],
@@ -103,8 +100,7 @@ function defineMainGear(side: Side): ComponentDefinition[] {
         ...createLegLabelRules(leg),
       ],
     },
-    defineBrace(side, "drag"),
-    defineBrace(side, "side"),
+    ...BRACES.filter((brace) => brace.side === side).map(defineBrace),
   ];
 }
 
@@ -177,7 +173,7 @@ const gearOperation: ComponentDefinition[] = [
     description:
       "An electric pump on the hot battery bus that releases the door and gear uplocks. It uses trapped center system fluid, so it still works after a center leak.",
     kind: "pump",
-    sources: ["electrical.hot-battery-bus"],
+    sources: [HOT_BATTERY_BUS],
     activationCondition: { failedIds: [ALTERNATE_SWITCH] },
     takeoverText: "Started by the crew to release the gear uplocks",
     sourceCitation: citeManual("13.20.2"),

@@ -1,6 +1,17 @@
-import { matchAnyFailed } from "@/systems/shared/sources";
+import { SIDES } from "@/systems/shared/sides";
+import { matchAnyFailed, matchAnyOperating } from "@/systems/shared/sources";
 import type { ComponentId, Condition } from "@/types/condition";
-import { ALTERNATE_PUMP, ALTERNATE_SWITCH, LEVER_DOWN } from "./ids";
+import {
+  ALTERNATE_PUMP,
+  ALTERNATE_SWITCH,
+  BRACES,
+  BRAKE_IDS,
+  DOORS,
+  LEG_IDS,
+  LEVER_DOWN,
+  listSideBrakeIds,
+  MAIN_LEG_IDS,
+} from "./ids";
 
 export const DOWN_SELECTED = matchAnyFailed(LEVER_DOWN, ALTERNATE_SWITCH);
 
@@ -24,5 +35,70 @@ export function matchAlternateExtensionNeeded(legId: ComponentId): Condition {
     notFailedIds: [legId],
     none: [ALTERNATE_PUMP],
     notOperatingIds: [ALTERNATE_PUMP],
+  };
+}
+
+/** Normal or alternate extension can lower the leg, or has lowered it. */
+export function matchLegExtendable(legId: ComponentId): Condition {
+  return {
+    anyOf: [{ operatingIds: [legId] }, matchAlternateExtensionNeeded(legId)],
+  };
+}
+
+/** No system can lower `legIds`, and every other leg is extendable. */
+export function matchOnlyLegsBlocked(...legIds: ComponentId[]): Condition {
+  return {
+    allOf: LEG_IDS.map((id) =>
+      legIds.includes(id)
+        ? { not: matchLegExtendable(id) }
+        : matchLegExtendable(id)
+    ),
+  };
+}
+
+/** `legId` is the only leg that can be lowered. */
+export function matchOnlyLegExtendable(legId: ComponentId): Condition {
+  return matchOnlyLegsBlocked(...LEG_IDS.filter((id) => id !== legId));
+}
+
+export const ALL_LEGS_EXTENDABLE: Condition = {
+  allOf: LEG_IDS.map(matchLegExtendable),
+};
+
+export const MAIN_LEGS_EXTENDABLE: Condition = {
+  allOf: MAIN_LEG_IDS.map(matchLegExtendable),
+};
+
+export const ALL_LEGS_LOCKED_DOWN: Condition = {
+  allOf: LEG_IDS.map(matchLegDown),
+  operatingIds: BRACES.map(({ id }) => id),
+};
+
+export const DOORS_OPEN: Condition = {
+  anyOf: [{ failedIds: [DOORS] }, { operatingIds: [ALTERNATE_PUMP] }],
+};
+
+export const ANY_BRAKE_OPERATING = matchAnyOperating(...BRAKE_IDS);
+
+export const DIFFERENTIAL_BRAKING_AVAILABLE: Condition = {
+  allOf: [
+    MAIN_LEGS_EXTENDABLE,
+    ...SIDES.map((side) => matchAnyOperating(...listSideBrakeIds(side))),
+  ],
+};
+
+/** `brakeIds` are lost and every other brake is operating. */
+export function matchOnlyBrakesLost(...brakeIds: ComponentId[]): Condition {
+  return {
+    all: brakeIds,
+    operatingIds: BRAKE_IDS.filter((id) => !brakeIds.includes(id)),
+  };
+}
+
+/** Exactly `lostCount` brakes are lost. */
+export function matchLostBrakeCount(lostCount: number): Condition {
+  return {
+    atLeast: { minimumCount: lostCount, ids: BRAKE_IDS },
+    not: { atLeast: { minimumCount: lostCount + 1, ids: BRAKE_IDS } },
   };
 }

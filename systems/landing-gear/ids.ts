@@ -1,4 +1,4 @@
-import { LEFT, RIGHT, type Side } from "@/systems/shared/sides";
+import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 
 export const LEVER_DOWN = "gear.lever-down";
@@ -7,7 +7,9 @@ export const NORMAL_EXTENSION = "gear.normal-extension";
 export const RETRACTION = "gear.retraction";
 export const ALTERNATE_PUMP = "gear.alternate-pump";
 export const NOSE_LEG = "gear.leg.nose";
-export const LEG_IDS = [NOSE_LEG, "gear.leg.left", "gear.leg.right"];
+export const MAIN_LEG_IDS = ["gear.leg.left", "gear.leg.right"];
+export const LEG_IDS = [NOSE_LEG, ...MAIN_LEG_IDS];
+export const TILLER_IDS = ["gear.tiller.left", "gear.tiller.right"];
 export const DOORS = "gear.doors";
 export const STEERING = "gear.steering";
 export const ANTISKID = "gear.antiskid";
@@ -16,6 +18,15 @@ export const PARKING_BRAKE = "gear.parking-brake";
 export const AIR_GROUND_SENSING = "gear.air-ground-sensing";
 export const BRAKE_OVERHEAT = "gear.brake-overheat";
 export const TIRE_PRESSURE_LOSS = "gear.tire-pressure-loss";
+
+// Components of other systems.
+export const CENTER_SYSTEM = "hydraulic.system.center";
+export const NOSE_GEAR_VALVE = "hydraulic.isolation-valve.nose-gear";
+export const HOT_BATTERY_BUS = "electrical.hot-battery-bus";
+export const MAIN_AC = "electrical.main-ac";
+export const MAIN_BATTERY = "electrical.battery.main";
+export const INERTIAL_DATA = "navigation.inertial-data";
+export const RUDDER = "flight-control.rudder";
 
 type SideIds = Record<
   "leg" | "dragBrace" | "sideBrace" | "tiller" | "brakeControlUnit",
@@ -31,6 +42,23 @@ export function getSideIds({ id }: Side): SideIds {
     brakeControlUnit: `gear.brake-control-unit.${id}`,
   };
 }
+
+/** One of the two braces of a main leg. `partner` is the other brace of that leg. */
+export interface Brace {
+  braceType: "drag" | "side";
+  id: ComponentId;
+  leg: ComponentId;
+  partner: ComponentId;
+  side: Side;
+}
+
+export const BRACES = SIDES.flatMap((side): Brace[] => {
+  const { leg, dragBrace, sideBrace } = getSideIds(side);
+  return [
+    { side, leg, braceType: "drag", id: dragBrace, partner: sideBrace },
+    { side, leg, braceType: "side", id: sideBrace, partner: dragBrace },
+  ];
+});
 
 export function getBrakeId(wheelNumber: number): ComponentId {
   return `gear.brake.${wheelNumber}`;
@@ -76,3 +104,13 @@ export const BRAKE_CONTROLLER_IDS = BRAKE_CHANNELS.map(
 export const BRAKE_IDS = BRAKE_CHANNELS.flatMap(({ wheelNumbers }) =>
   wheelNumbers.map(getBrakeId)
 );
+
+export function listSideChannels(side: Side): BrakeChannel[] {
+  return BRAKE_CHANNELS.filter((channel) => channel.side === side);
+}
+
+export function listSideBrakeIds(side: Side): ComponentId[] {
+  return listSideChannels(side).flatMap(({ wheelNumbers }) =>
+    wheelNumbers.map(getBrakeId)
+  );
+}

@@ -1,0 +1,138 @@
+import type { ElementDefinition } from "@/systems/shared/defineSystem";
+import {
+  drawArtwork,
+  drawLabel,
+  drawSurface,
+  drawSymbol,
+  mirrorForSide,
+  parsePoints,
+} from "@/systems/shared/drawing";
+import { createBounds } from "@/systems/shared/pathData";
+import { RIGHT, SIDES } from "@/systems/shared/sides";
+import type { ComponentId, Condition } from "@/types/condition";
+import type { Appearance, Point } from "@/types/drawing";
+import { DOORS_OPEN, DOWN_SELECTED, matchLegDown } from "./conditions";
+import { ALTERNATE_SWITCH, BRACES, DOORS, LEVER_DOWN } from "./ids";
+
+const CORNER_RADIUS = 4;
+
+function createRoundedPath(
+  center: Point,
+  width: number,
+  height: number
+): string {
+  const { left, top, right, bottom } = createBounds(center, width, height);
+  const radius = Math.min(CORNER_RADIUS, width / 2, height / 2);
+  return [
+    `M${left + radius},${top}`,
+    `L${right - radius},${top} Q${right},${top} ${right},${top + radius}`,
+    `L${right},${bottom - radius} Q${right},${bottom} ${right - radius},${bottom}`,
+    `L${left + radius},${bottom} Q${left},${bottom} ${left},${bottom - radius}`,
+    `L${left},${top + radius} Q${left},${top} ${left + radius},${top} Z`,
+  ].join(" ");
+}
+
+/** The symbol of `legId` with its position indication. Exactly one indication is visible in any state. */
+export function drawLegPosition(
+  legId: ComponentId,
+  caption: string,
+  [x, y]: Point
+): ElementDefinition[] {
+  const legDown = matchLegDown(legId);
+  const braces = BRACES.filter(({ leg }) => leg === legId);
+  const braceIds = braces.map(({ id }) => id);
+  const indications: [string, Appearance, Condition][] = [
+    ["UP", "standby", { not: DOWN_SELECTED }],
+    ["STILL UP", "degraded", { allOf: [DOWN_SELECTED], not: legDown }],
+    ["DOWN", "normal", { allOf: [legDown], notFailedIds: braceIds }],
+  ];
+  if (braces.length > 0) {
+    const singleBraceFailures = braces.map(({ id, partner }) => ({
+      failedIds: [id],
+      notFailedIds: [partner],
+    }));
+    indications.push(
+      ["1 BRACE", "degraded", { allOf: [legDown], anyOf: singleBraceFailures }],
+      ["NO LOCK", "degraded", { allOf: [legDown], failedIds: braceIds }]
+    );
+  }
+  return [
+    drawSymbol("unit", legId, [x, y], {
+      width: 52,
+      height: 32,
+      isContainer: true,
+    }),
+    drawLabel(caption, [x, y - 7], { componentId: legId }),
+    ...indications.map(([text, appearance, visibilityCondition]) =>
+      drawLabel(text, [x, y + 6.5], {
+        appearance,
+        visibilityCondition,
+        fontSize: appearance === "degraded" ? 10 : 12,
+      })
+    ),
+  ];
+}
+
+/** A two-position control whose knob moves down while `actionId` is set. */
+function drawSelector(
+  actionId: ComponentId,
+  text: string,
+  upperCaption: string,
+  lowerCaption: string
+): ElementDefinition[] {
+  const positions: [string, number, Condition][] = [
+    [upperCaption, 17, { notFailedIds: [actionId] }],
+    [lowerCaption, 43, { failedIds: [actionId] }],
+  ];
+  return [
+    drawArtwork("panel", createRoundedPath([69, 30], 128, 50)),
+    drawSymbol("switch", actionId, [37, 30], { text, width: 52, height: 34 }),
+    drawArtwork("stroke", createRoundedPath([80, 30], 4, 36)),
+    ...positions.flatMap(([caption, y, visibilityCondition]) => [
+      drawSymbol("switch", actionId, [80, y], {
+        width: 18,
+        height: 11,
+        visibilityCondition,
+      }),
+      drawLabel(caption, [94, y], { anchor: "start" }),
+    ]),
+  ];
+}
+
+const WHILE_DOORS_OPEN = { visibilityCondition: DOORS_OPEN };
+const WHILE_DOORS_CLOSED = { visibilityCondition: { not: DOORS_OPEN } };
+
+const doors: ElementDefinition[] = [
+  drawSurface(DOORS, parsePoints("154,186 206,186 206,218 154,218"), {
+    ...WHILE_DOORS_CLOSED,
+    text: "DOORS\nCLOSED",
+    pathData: createRoundedPath([180, 202], 52, 32),
+  }),
+  drawArtwork(
+    "panel",
+    "M159,186 L201,186 L201,218 L159,218 Z",
+    WHILE_DOORS_OPEN
+  ),
+  ...SIDES.flatMap((side) =>
+    mirrorForSide(side, [
+      drawSurface(
+        DOORS,
+        parsePoints("153,182 159,186 159,218 153,222"),
+        WHILE_DOORS_OPEN
+      ),
+    ])
+  ),
+  drawLabel("DOORS\nOPEN", [180, 202], {
+    ...WHILE_DOORS_OPEN,
+    appearance: "degraded",
+  }),
+];
+
+export const annunciatorDrawing: ElementDefinition[] = [
+  ...drawSelector(LEVER_DOWN, "GEAR\nLEVER", "UP", "DN"),
+  ...mirrorForSide(
+    RIGHT,
+    drawSelector(ALTERNATE_SWITCH, "ALTN\nGEAR", "NORM", "DOWN")
+  ),
+  ...doors,
+];
