@@ -5,6 +5,7 @@ import {
   LEFT_AILERON,
   LEFT_ELEVATOR,
   LEFT_FLAPERON,
+  type PairedSurfaceType,
   RIGHT_AILERON,
   RIGHT_ELEVATOR,
   RIGHT_FLAPERON,
@@ -29,12 +30,7 @@ export interface Actuator {
   power: PowerSource;
 }
 
-export type SurfaceType =
-  | "aileron"
-  | "flaperon"
-  | "elevator"
-  | "rudder"
-  | "spoiler";
+export type SurfaceType = PairedSurfaceType | "rudder" | "spoiler";
 
 export interface Surface {
   actuators: readonly Actuator[];
@@ -77,7 +73,11 @@ const BUS_R2: PowerSource = {
   name: "electrical bus R2",
 };
 
-const SPOILER_COUNT = 14;
+export const HYDRAULIC_SOURCES = [HYDRAULIC_L, HYDRAULIC_C, HYDRAULIC_R];
+export const HYDRAULIC_SOURCE_IDS = HYDRAULIC_SOURCES.map(({ id }) => id);
+export const ELECTRIC_SOURCE_IDS = [BUS_L2.id, BUS_R2.id];
+
+export const SPOILER_COUNT = 14;
 
 function createActuator(power: PowerSource, aceKey: CabinetKey): Actuator {
   return { power, aceKey };
@@ -189,3 +189,35 @@ export const SPOILER_IDS = SURFACES.filter(
 export const PRIMARY_SURFACE_IDS = SURFACES.filter(
   ({ type }) => type !== "spoiler"
 ).map(({ id }) => id);
+
+export const SPOILER_NUMBERS = Array.from(
+  { length: SPOILER_COUNT },
+  (_, index) => index + 1
+);
+
+export function listActuators(surfaceId: ComponentId): Actuator[] {
+  return SURFACES.filter(({ id }) => id === surfaceId).flatMap(
+    ({ actuators }) => actuators
+  );
+}
+
+export function listSpoilerNumbers(
+  isMatch: (actuator: Actuator) => boolean
+): number[] {
+  return SPOILER_NUMBERS.filter((panelNumber) =>
+    listActuators(getSpoilerId(panelNumber)).some(isMatch)
+  );
+}
+
+export const ELECTRIC_SPOILER_IDS = listSpoilerNumbers(
+  ({ power }) => power.letter === "E"
+).map(getSpoilerId);
+
+export const BACKUP_WIRED_SPOILER_IDS = listSpoilerNumbers(
+  ({ hasBackupWiring = false }) => hasBackupWiring
+).map(getSpoilerId);
+
+/** Formats two or more `panelNumbers` for a sentence, as in "3, 5, 10 and 12". */
+export function formatPanelNumbers(panelNumbers: readonly number[]): string {
+  return `${panelNumbers.slice(0, -1).join(", ")} and ${panelNumbers.at(-1)}`;
+}

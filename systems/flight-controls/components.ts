@@ -21,8 +21,10 @@ import {
   type CabinetKey,
   DIRECT_MODE,
   getAceId,
+  getBatteryId,
   getCabinetId,
   getPfcId,
+  HOT_BATTERY_BUS,
   NORMAL_MODE,
   PFC_DISCONNECT,
   PFC_IDS,
@@ -30,7 +32,6 @@ import {
 } from "./ids";
 import { surfaceComponents } from "./surfaceComponents";
 
-const HOT_BATTERY_BUS = "electrical.hot-battery-bus";
 const ANY_PFC = requireAny(...PFC_IDS);
 const ANY_ACE = requireAny(...ACE_IDS);
 const PFCS_DISCONNECTED: Condition = { failedIds: [PFC_DISCONNECT] };
@@ -52,9 +53,10 @@ const MODE = {
   },
 } as const;
 
-function defineSideCabinet({ id, letter, title }: Side): ComponentDefinition[] {
+function defineSideCabinet(side: Side): ComponentDefinition[] {
+  const { id, letter, title } = side;
   const cabinet = getCabinetId(id);
-  const battery = `flight-control.battery.${id}`;
+  const battery = getBatteryId(side);
   const primarySourceIds = [`electrical.pmg.${id}`, `electrical.dc-bus.${id}`];
   return [
     {

@@ -1,3 +1,205 @@
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
+import {
+  drawLabel,
+  drawLine,
+  drawSymbol,
+  mirrorForSide,
+} from "@/systems/shared/drawing";
+import { CENTER, POSITIONS, SIDES, type Side } from "@/systems/shared/sides";
+import { createPair } from "@/systems/shared/sources";
+import type { ComponentId } from "@/types/condition";
+import {
+  BACKUP_WIRING,
+  CABINET_LABELS,
+  type CabinetKey,
+  DIRECT_MODE,
+  getAceId,
+  getBatteryId,
+  getCabinetId,
+  getPfcId,
+  HOT_BATTERY_BUS,
+  NORMAL_MODE,
+  PFC_DISCONNECT,
+  SECONDARY_MODE,
+  STABILIZER_CUTOUT,
+} from "./ids";
+import { surfaceDrawing } from "./surfaceDrawing";
 
-export const drawing: ElementDefinition[] = [];
+const CABINET_Y = 31;
+const CABINET_SUPPLY_Y = 70;
+const MODE_X = 305;
+const MODE_Y = 319;
+const MODE_INPUT_Y = 349;
+const SWITCH_Y = 384;
+
+function drawComputer(
+  id: ComponentId,
+  text: string,
+  x: number
+): ElementDefinition {
+  return drawSymbol("computer", id, [x, CABINET_Y + 8], {
+    text,
+    width: 27,
+    height: 20,
+  });
+}
+
+function drawCabinet(
+  cabinetKey: CabinetKey,
+  x: number,
+  pfcId?: ComponentId
+): ElementDefinition[] {
+  const cabinet = getCabinetId(cabinetKey);
+  const ace = getAceId(cabinetKey);
+  return [
+    drawSymbol("unit", cabinet, [x, CABINET_Y], {
+      width: 74,
+      height: 50,
+      isContainer: true,
+    }),
+    drawLabel(`CABINET ${CABINET_LABELS[cabinetKey]}`, [x, CABINET_Y - 14], {
+      componentId: cabinet,
+    }),
+    ...(pfcId
+      ? [drawComputer(pfcId, "PFC", x - 18), drawComputer(ace, "ACE", x + 18)]
+      : [drawComputer(ace, "ACE", x)]),
+  ];
+}
+
+function drawNormalSupply(
+  cabinetKey: CabinetKey,
+  sourceId: ComponentId,
+  text: string,
+  x: number
+): ElementDefinition[] {
+  return [
+    drawSymbol("marker", sourceId, [x, CABINET_SUPPLY_Y], { text, width: 27 }),
+    drawLine(
+      [createPair(sourceId, getCabinetId(cabinetKey))],
+      `${x},${CABINET_SUPPLY_Y} ${x},56`
+    ),
+  ];
+}
+
+/** Drawn only while `sourceId` carries the cabinet. */
+function drawFallbackSupply(
+  cabinetKey: CabinetKey,
+  sourceId: ComponentId,
+  text: string,
+  x: number
+): ElementDefinition[] {
+  const supplyPairs = [createPair(sourceId, getCabinetId(cabinetKey))];
+  const visibilityCondition = { supplyPairs };
+  return [
+    drawLabel(text, [x, CABINET_SUPPLY_Y], {
+      appearance: "backup",
+      visibilityCondition,
+    }),
+    drawLine(supplyPairs, `${x},62 ${x},56`, { visibilityCondition }),
+  ];
+}
+
+function drawSideCabinet(side: Side): ElementDefinition[] {
+  const battery = getBatteryId(side);
+  return mirrorForSide(side, [
+    ...drawCabinet(side.id, 42, getPfcId(side)),
+    ...drawNormalSupply(side.id, `electrical.pmg.${side.id}`, "PMG", 22),
+    ...drawFallbackSupply(side.id, `electrical.dc-bus.${side.id}`, "DC", 60),
+    drawLine([createPair(battery, getCabinetId(side.id))], "42,97 42,56"),
+    drawSymbol("battery", battery, [42, 97], {
+      text: "BATT",
+      width: 44,
+      height: 20,
+    }),
+  ]);
+}
+
+const centerCabinets: ElementDefinition[] = [
+  ...drawCabinet("c1", 123, getPfcId(CENTER)),
+  ...drawNormalSupply("c1", "electrical.pmg.center", "PMG", 103),
+  ...drawFallbackSupply("c1", "electrical.instrument-bus.captain", "DC", 141),
+  ...drawFallbackSupply("c1", HOT_BATTERY_BUS, "HOT", 141),
+  ...drawCabinet("c2", 237),
+  ...drawNormalSupply(
+    "c2",
+    "electrical.instrument-bus.first-officer",
+    "DC",
+    257
+  ),
+  ...drawFallbackSupply("c2", HOT_BATTERY_BUS, "HOT", 219),
+];
+
+const hydraulics: ElementDefinition[] = [
+  drawLabel("HYDRAULICS", [56, 294]),
+  ...POSITIONS.map(({ id, letter }, index) =>
+    drawSymbol(
+      "reservoir",
+      `hydraulic.reservoir.${id}`,
+      [20 + 36 * index, 319],
+      { text: letter, width: 30, height: 30 }
+    )
+  ),
+  drawLine(
+    [createPair("hydraulic.reservoir.center", "hydraulic.rat-pump")],
+    "56,319 56,349"
+  ),
+  drawSymbol("marker", "hydraulic.rat-pump", [56, 349], {
+    text: "RAT PUMP",
+    width: 58,
+  }),
+];
+
+function drawMode(id: ComponentId, text: string): ElementDefinition {
+  return drawSymbol("unit", id, [MODE_X, MODE_Y], {
+    text,
+    width: 100,
+    height: 30,
+    visibilityCondition: { operatingIds: [id] },
+  });
+}
+
+/** Drawn only while `id` is lost, as the reason for leaving normal mode. */
+function drawModeInput(
+  id: ComponentId,
+  text: string,
+  x: number
+): ElementDefinition[] {
+  const visibilityCondition = { all: [id] };
+  return [
+    drawSymbol("marker", id, [x, MODE_INPUT_Y], {
+      text,
+      width: 30,
+      visibilityCondition,
+    }),
+    drawLine([createPair(id, NORMAL_MODE)], `${x},${MODE_INPUT_Y} ${x},335`, {
+      visibilityCondition,
+    }),
+  ];
+}
+
+const modeAnnunciation: ElementDefinition[] = [
+  drawLabel("FLT CTRL MODE", [MODE_X, 294]),
+  drawMode(NORMAL_MODE, "NORMAL"),
+  drawMode(SECONDARY_MODE, "SECONDARY"),
+  drawMode(DIRECT_MODE, "DIRECT"),
+  drawMode(BACKUP_WIRING, "BACKUP WIRING"),
+  ...drawModeInput("navigation.voted-airspeed", "SPD", MODE_X - 34),
+  ...drawModeInput("navigation.inertial-data", "IRS", MODE_X),
+  ...drawModeInput("high-lift.position-sensors", "FLAP", MODE_X + 34),
+];
+
+export const drawing: ElementDefinition[] = [
+  ...surfaceDrawing,
+  ...SIDES.flatMap(drawSideCabinet),
+  ...centerCabinets,
+  ...hydraulics,
+  ...modeAnnunciation,
+  drawSymbol("switch", STABILIZER_CUTOUT, [46, SWITCH_Y], {
+    text: "STAB CUTOUT",
+    width: 82,
+  }),
+  drawSymbol("switch", PFC_DISCONNECT, [314, SWITCH_Y], {
+    text: "PFC DISC",
+    width: 82,
+  }),
+];

@@ -1,8 +1,11 @@
-import { POSITIONS, type Position } from "@/systems/shared/sides";
+import { POSITIONS, type Position, type Side } from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 
 /** The id suffix of an electronics cabinet and of the ACE inside it. */
 export type CabinetKey = "left" | "c1" | "c2" | "right";
+
+/** A surface type with one surface on each side. */
+export type PairedSurfaceType = "aileron" | "flaperon" | "elevator";
 
 export const CABINET_KEYS: readonly CabinetKey[] = [
   "left",
@@ -30,6 +33,17 @@ export function getPfcId({ id }: Position): ComponentId {
   return `flight-control.pfc.${id}`;
 }
 
+export function getBatteryId({ id }: Side): ComponentId {
+  return `flight-control.battery.${id}`;
+}
+
+export function getSurfaceId(
+  type: PairedSurfaceType,
+  { id }: Side
+): ComponentId {
+  return `flight-control.${type}.${id}`;
+}
+
 export function getSpoilerId(panelNumber: number): ComponentId {
   return `flight-control.spoiler.${panelNumber}`;
 }
@@ -47,9 +61,11 @@ export const LEFT_FLAPERON = "flight-control.flaperon.left";
 export const RIGHT_FLAPERON = "flight-control.flaperon.right";
 export const LEFT_ELEVATOR = "flight-control.elevator.left";
 export const RIGHT_ELEVATOR = "flight-control.elevator.right";
+export const ELEVATOR_IDS = [LEFT_ELEVATOR, RIGHT_ELEVATOR];
 export const RUDDER = "flight-control.rudder";
 export const STABILIZER = "flight-control.stabilizer";
 export const STABILIZER_L2 = "flight-control.stabilizer-channel.l2";
 export const STABILIZER_R2 = "flight-control.stabilizer-channel.r2";
 export const STABILIZER_CHANNEL_IDS = [STABILIZER_L2, STABILIZER_R2];
 export const STABILIZER_CUTOUT = "flight-control.stabilizer-cutout";
+export const HOT_BATTERY_BUS = "electrical.hot-battery-bus";

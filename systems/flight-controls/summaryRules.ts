@@ -1,3 +1,333 @@
+import { Priority } from "@/systems/shared/priorities";
+import {
+  getOppositeSide,
+  POSITIONS,
+  type Position,
+  SIDES,
+  type Side,
+} from "@/systems/shared/sides";
+import { matchAnyOperating } from "@/systems/shared/sources";
 import type { SummaryRule } from "@/types/content";
+import {
+  BACKUP_WIRED_SPOILER_IDS,
+  ELECTRIC_SOURCE_IDS,
+  formatPanelNumbers,
+  HYDRAULIC_SOURCE_IDS,
+  listSpoilerNumbers,
+  PRIMARY_SURFACE_IDS,
+  SPOILER_COUNT,
+  SPOILER_IDS,
+  SPOILER_NUMBERS,
+  STABILIZER_CHANNELS,
+} from "./allocation";
+import {
+  ALL_SURFACES_LOST,
+  matchOnlyLost,
+  matchOnlyOperating,
+  PITCH_CONTROL_LOST,
+  ROLL_CONTROL_LOST,
+} from "./conditions";
+import {
+  ACE_IDS,
+  BACKUP_WIRING,
+  CABINET_KEYS,
+  CABINET_LABELS,
+  type CabinetKey,
+  DIRECT_MODE,
+  ELEVATOR_IDS,
+  getAceId,
+  getBatteryId,
+  getCabinetId,
+  getPfcId,
+  getSpoilerId,
+  getSurfaceId,
+  NORMAL_MODE,
+  PFC_DISCONNECT,
+  PFC_IDS,
+  RUDDER,
+  SECONDARY_MODE,
+  STABILIZER,
+  STABILIZER_CHANNEL_IDS,
+  STABILIZER_CUTOUT,
+} from "./ids";
 
-export const summaryRules: SummaryRule[] = [];
+const CABINET_LOSSES: Record<CabinetKey, string> = {
+  left: "its PFC, its ACE and two spoiler pairs",
+  c1: "its PFC, its ACE, one spoiler pair and the standby display",
+  c2: "its ACE, two spoiler pairs and the right navigation receiver",
+  right: "its PFC, its ACE and two spoiler pairs",
+};
+
+const controlLossRules: SummaryRule[] = [
+  {
+    condition: { all: [...HYDRAULIC_SOURCE_IDS, ...ELECTRIC_SOURCE_IDS] },
+    sentence:
+      "No control surface has power: nothing is left for pitch, roll or yaw.",
+    priority: Priority.catastrophic + 51,
+  },
+  {
+    condition: ALL_SURFACES_LOST,
+    sentence:
+      "No control surface moves: nothing is left for pitch, roll or yaw.",
+    priority: Priority.catastrophic + 50,
+  },
+  {
+    condition: PITCH_CONTROL_LOST,
+    sentence:
+      "Both elevators and the stabilizer are lost. No surface is left to control pitch.",
+    priority: Priority.emergency + 99,
+  },
+  {
+    condition: ROLL_CONTROL_LOST,
+    sentence:
+      "No aileron, flaperon or spoiler moves, so the wheel cannot roll the airplane.",
+    priority: Priority.emergency + 98,
+  },
+  {
+    condition: { all: ELEVATOR_IDS, operatingIds: [STABILIZER] },
+    sentence:
+      "Neither elevator moves. Stabilizer trim is the only pitch control left.",
+    priority: Priority.severe + 90,
+  },
+  {
+    condition: { atLeast: { minimumCount: 2, ids: PRIMARY_SURFACE_IDS } },
+    sentence:
+      "More than one main control surface has stopped, so handling is degraded.",
+    priority: Priority.major + 48,
+  },
+];
+
+const modeRules: SummaryRule[] = [
+  {
+    condition: {
+      operatingIds: [BACKUP_WIRING, STABILIZER, ...BACKUP_WIRED_SPOILER_IDS],
+    },
+    sentence:
+      "No ACE works. Backup wiring moves only the stabilizer and spoilers 4 and 11.",
+    priority: Priority.emergency + 38,
+  },
+  {
+    condition: { operatingIds: [BACKUP_WIRING] },
+    sentence:
+      "No ACE works, and even the backup wiring has lost some of its surfaces.",
+    priority: Priority.emergency + 37,
+  },
+  {
+    condition: { all: PFC_IDS, operatingIds: [DIRECT_MODE] },
+    sentence:
+      "All three PFCs are out: direct mode, with no autopilot or envelope protection.",
+    priority: Priority.severe + 51,
+  },
+  {
+    condition: { failedIds: [PFC_DISCONNECT], operatingIds: [DIRECT_MODE] },
+    sentence:
+      "The PFCs are disconnected: direct mode, with no autopilot or envelope protection.",
+    priority: Priority.severe + 50,
+  },
+  {
+    condition: { operatingIds: [SECONDARY_MODE] },
+    sentence:
+      "The flight controls are in secondary mode, with no autopilot or envelope protection.",
+    priority: Priority.severe,
+  },
+];
+
+const doubleAceRules: SummaryRule[] = [
+  {
+    condition: { all: [getAceId("left"), getAceId("c1")] },
+    sentence:
+      "Without ACEs L and C1, the left aileron, left elevator and right flaperon stop.",
+    priority: Priority.severe + 45,
+  },
+  {
+    condition: { all: [getAceId("c2"), getAceId("right")] },
+    sentence:
+      "Without ACEs C2 and R, the right aileron, right elevator and left flaperon stop.",
+    priority: Priority.severe + 45,
+  },
+  {
+    condition: {
+      atLeast: { minimumCount: 2, ids: ACE_IDS },
+      operatingIds: PRIMARY_SURFACE_IDS,
+    },
+    sentence:
+      "Two ACEs are out with their spoilers. The other two still move every main surface.",
+    priority: Priority.major + 35,
+  },
+];
+
+function defineCabinetRules(cabinetKey: CabinetKey): SummaryRule[] {
+  const label = CABINET_LABELS[cabinetKey];
+  const ace = getAceId(cabinetKey);
+  const panelNumbers = listSpoilerNumbers(
+    ({ aceKey }) => aceKey === cabinetKey
+  );
+  return [
+    {
+      condition: matchOnlyOperating(ACE_IDS, ace),
+      sentence: `Three ACEs are out. Only the surfaces that ACE ${label} commands can still move.`,
+      priority: Priority.severe + 80,
+    },
+    {
+      condition: { all: [getCabinetId(cabinetKey)] },
+      sentence: `Cabinet ${label} is dead, with ${CABINET_LOSSES[cabinetKey]}.`,
+      priority: Priority.moderate + 45,
+    },
+    {
+      condition: { failedIds: [ace], operatingIds: PRIMARY_SURFACE_IDS },
+      sentence: `Without ACE ${label}, spoilers ${formatPanelNumbers(panelNumbers)} stop. Every main surface still moves.`,
+      priority: Priority.minor + 65,
+    },
+  ];
+}
+
+function definePfcRules(position: Position): SummaryRule[] {
+  const pfc = getPfcId(position);
+  return [
+    {
+      condition: {
+        operatingIds: [NORMAL_MODE],
+        allOf: [matchOnlyOperating(PFC_IDS, pfc)],
+      },
+      sentence: `The ${position.id} PFC holds normal mode alone. Losing it too would mean direct mode.`,
+      priority: Priority.moderate + 48,
+    },
+    {
+      condition: {
+        failedIds: [pfc],
+        operatingIds: [NORMAL_MODE],
+        allOf: [matchOnlyLost(PFC_IDS, pfc)],
+      },
+      sentence: `The ${position.id} PFC is out. The other two keep the flight controls in normal mode.`,
+      priority: Priority.minor + 55,
+    },
+  ];
+}
+
+function defineBatteryRules(side: Side): SummaryRule[] {
+  const battery = getBatteryId(side);
+  const cabinet = getCabinetId(side.id);
+  return [
+    {
+      condition: { operatingIds: [battery, cabinet] },
+      sentence: `With no ${side.id} DC bus or PMG, cabinet ${side.letter} is running on its short-lived battery.`,
+      priority: Priority.moderate + 35,
+    },
+    {
+      condition: { failedIds: [battery], operatingIds: [cabinet] },
+      sentence: `Flight control cabinet ${side.letter} has no battery to fall back on. No alert shows it.`,
+      priority: Priority.redundancy + 15,
+    },
+  ];
+}
+
+function defineSideSurfaceRules(side: Side): SummaryRule[] {
+  const oppositeSide = getOppositeSide(side);
+  const aileron = getSurfaceId("aileron", side);
+  const flaperon = getSurfaceId("flaperon", side);
+  const oppositeFlaperon = getSurfaceId("flaperon", oppositeSide);
+  return [
+    {
+      condition: {
+        all: [getSurfaceId("elevator", side)],
+        operatingIds: [getSurfaceId("elevator", oppositeSide)],
+      },
+      sentence: `Only the ${oppositeSide.id} elevator answers the column, so there is less pitch authority.`,
+      priority: Priority.major + 33,
+    },
+    {
+      condition: {
+        all: [flaperon],
+        operatingIds: [oppositeFlaperon],
+        allOf: [matchAnyOperating(...SPOILER_IDS)],
+      },
+      sentence: `The ${side.id} flaperon has stopped. The ${oppositeSide.id} one and the spoilers give roll in cruise.`,
+      priority: Priority.minor + 75,
+    },
+    {
+      condition: {
+        all: [aileron],
+        operatingIds: [
+          flaperon,
+          oppositeFlaperon,
+          getSurfaceId("aileron", oppositeSide),
+        ],
+      },
+      sentence: `Less roll at low speed: the ${oppositeSide.id} aileron and both flaperons work without the ${side.id} aileron.`,
+      priority: Priority.minor + 70,
+    },
+  ];
+}
+
+const stabilizerRules: SummaryRule[] = [
+  {
+    condition: { failedIds: [STABILIZER, STABILIZER_CUTOUT] },
+    sentence:
+      "The faulty stabilizer is cut out and cannot run away. Pitch rests on the elevators.",
+    priority: Priority.major + 38,
+  },
+  {
+    condition: { failedIds: [STABILIZER] },
+    sentence:
+      "The stabilizer no longer follows trim commands. Pitch rests on the elevators.",
+    priority: Priority.major + 37,
+  },
+  {
+    condition: { all: STABILIZER_CHANNEL_IDS },
+    sentence:
+      "Neither trim channel can move the stabilizer. Pitch rests on the elevators.",
+    priority: Priority.major + 36,
+  },
+  {
+    condition: { failedIds: [STABILIZER_CUTOUT] },
+    sentence:
+      "The stabilizer is cut out and stays where it is. Pitch rests on the elevators.",
+    priority: Priority.major,
+  },
+].map((rule) => ({
+  ...rule,
+  condition: { allOf: [rule.condition, matchAnyOperating(...ELEVATOR_IDS)] },
+}));
+
+const spoilerRules: SummaryRule[] = [
+  {
+    condition: { all: SPOILER_IDS },
+    sentence:
+      "No spoiler panel moves, so there is no speedbrake and roll is slower.",
+    priority: Priority.moderate + 10,
+  },
+  {
+    condition: { atLeast: { minimumCount: 2, ids: SPOILER_IDS } },
+    sentence:
+      "With more than one spoiler panel out, roll is slower and the speedbrake is weaker.",
+    priority: Priority.minor + 15,
+  },
+  ...SPOILER_NUMBERS.map((panelNumber) => ({
+    condition: matchOnlyLost(SPOILER_IDS, getSpoilerId(panelNumber)),
+    sentence: `Spoiler ${panelNumber} on the ${panelNumber <= SPOILER_COUNT / 2 ? "left" : "right"} wing no longer rises. The other 13 panels still work.`,
+    priority: Priority.minor + 10,
+  })),
+];
+
+export const summaryRules: SummaryRule[] = [
+  ...controlLossRules,
+  ...modeRules,
+  ...doubleAceRules,
+  ...CABINET_KEYS.flatMap(defineCabinetRules),
+  ...POSITIONS.flatMap(definePfcRules),
+  ...SIDES.flatMap(defineBatteryRules),
+  ...SIDES.flatMap(defineSideSurfaceRules),
+  {
+    condition: { all: [RUDDER] },
+    sentence:
+      "The rudder does not move: no yaw control for a crosswind or an engine failure.",
+    priority: Priority.major + 34,
+  },
+  ...stabilizerRules,
+  ...STABILIZER_CHANNELS.map(({ id, label }) => ({
+    condition: { failedIds: [id], operatingIds: [STABILIZER] },
+    sentence: `Trim channel ${label} has shut down. The other channel moves the stabilizer alone.`,
+    priority: Priority.redundancy + 60,
+  })),
+  ...spoilerRules,
+];
