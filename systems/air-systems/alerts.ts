@@ -6,6 +6,7 @@ import {
   ALTERNATE_VENTILATION,
   BULK_CARGO_HEAT,
   CABIN_LEAK,
+  FMC_IDS,
   FORWARD_CARGO_HEAT,
   getSideIds,
   OUTFLOW_VALVE_IDS,
@@ -17,7 +18,6 @@ import {
 
 const BOTH_PACKS_ALERT = "PACK L+R";
 const BOTH_OUTFLOW_VALVES_ALERT = "CABIN ALTITUDE AUTO";
-const FMC_IDS = ["navigation.fmc.1", "navigation.fmc.2", "navigation.fmc.3"];
 
 function defineSideAlerts(side: Side): AlertDefinition[] {
   const { liquidLoop, pack, trimAir } = getSideIds(side);

@@ -7,7 +7,7 @@ import { BOTH_ENGINES_LOST, matchHoldArmed } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
 import { LEFT, SIDES, type Side } from "@/systems/shared/sides";
 import { requireAny, requireFirst } from "@/systems/shared/sources";
-import { matchStandbyCooling } from "./conditions";
+import { ANY_HOLD_ARMED, matchStandbyCooling } from "./conditions";
 import { coolingComponents } from "./coolingComponents";
 import {
   ALTERNATE_VENTILATION,
@@ -18,6 +18,7 @@ import {
   FORWARD,
   FORWARD_CARGO_HEAT,
   getSideIds,
+  MAIN_AC,
   MANUAL_PRESSURE_CONTROL,
   NEGATIVE_RELIEF_VALVE,
   OUTFLOW_VALVE_IDS,
@@ -27,6 +28,7 @@ import {
   PRESSURIZATION,
   SECTIONS,
   type Section,
+  TRIM_ZONE_NAMES,
   UPPER_RECIRCULATION_FAN,
   VENTILATION_SWITCH,
 } from "./ids";
@@ -73,7 +75,6 @@ function defineCompressor(
 function definePackSide(side: Side): ComponentDefinition[] {
   const { compressor1, compressor2, pack, airCycleMachine, trimAir } =
     getSideIds(side);
-  const cabinZoneNames = side === LEFT ? "B and D" : "A and C";
   return [
     defineCompressor(side, 1),
     defineCompressor(side, 2),
@@ -104,7 +105,7 @@ function definePackSide(side: Side): ComponentDefinition[] {
     {
       id: trimAir,
       name: `${side.title} trim air`,
-      description: `The packs cool for whichever zone needs the coldest air. This valve adds hot compressor air to warm the flight deck and cabin zones ${cabinZoneNames} to their own settings.`,
+      description: `The packs cool for whichever zone needs the coldest air. This valve adds hot compressor air to warm the flight deck and cabin zones ${TRIM_ZONE_NAMES[side.id]} to their own settings.`,
       kind: "valve",
       sources: [pack],
       statusLabels: { unavailable: "No airflow" },
@@ -120,7 +121,7 @@ function defineLowerRecirculationFan(side: Side): ComponentDefinition {
     description:
       "One of two fans that add filtered cabin air to the air from the packs. Both stop when either cargo fire switch is armed.",
     sources: [requireSideAcPower(side)],
-    inhibitCondition: { anyOf: SECTIONS.map(({ id }) => matchHoldArmed(id)) },
+    inhibitCondition: ANY_HOLD_ARMED,
     statusLabels: { unavailable: "Stopped" },
     sourceCitation: TRAINING_MATERIAL,
   };
@@ -291,7 +292,7 @@ const cargoHeat: ComponentDefinition[] = [
     name: "Bulk cargo heat",
     description:
       "A fan and an electric heater that warm the bulk hold at the rear. They stop with alternate ventilation selected or the aft cargo fire switch armed.",
-    sources: ["electrical.main-ac"],
+    sources: [MAIN_AC],
     inhibitCondition: {
       anyOf: [{ failedIds: [VENTILATION_SWITCH] }, matchHoldArmed("aft")],
     },

@@ -1,9 +1,20 @@
+import { matchHoldArmed } from "@/systems/shared/conditions";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
+import {
+  matchAnyFailed,
+  matchAnyLost,
+  matchAnyOperating,
+} from "@/systems/shared/sources";
 import type { ComponentId, Condition } from "@/types/condition";
-import { AFT, FORWARD, getSideIds, PACK_IDS } from "./ids";
+import {
+  getSideIds,
+  MAIN_AC,
+  OVERRIDE_VALVE_IDS,
+  PACK_IDS,
+  SECTIONS,
+} from "./ids";
 
-function listCompressorIds(side: Side): ComponentId[] {
+export function listCompressorIds(side: Side): ComponentId[] {
   const { compressor1, compressor2 } = getSideIds(side);
   return [compressor1, compressor2];
 }
@@ -16,7 +27,7 @@ const TWO_COMPRESSORS_LOST: Condition = {
   ],
 };
 
-const THREE_COMPRESSORS_LOST: Condition = {
+export const THREE_COMPRESSORS_LOST: Condition = {
   anyOf: SIDES.map((side) => ({
     all: [getSideIds(side).pack],
     ...matchAnyLost(...listCompressorIds(getOppositeSide(side))),
@@ -28,12 +39,24 @@ export const PACK_ALTITUDE_LIMITED: Condition = {
   anyOf: [
     THREE_COMPRESSORS_LOST,
     {
-      allOf: [
-        TWO_COMPRESSORS_LOST,
-        matchAnyOperating(FORWARD.overrideValve, AFT.overrideValve),
-      ],
+      allOf: [TWO_COMPRESSORS_LOST, matchAnyOperating(...OVERRIDE_VALVE_IDS)],
     },
   ],
+};
+
+/** The loop is lost to a leak or a pump failure, rather than only to dead buses. */
+export function matchLoopFault(side: Side): Condition {
+  const { liquidLoop, liquidPump1, liquidPump2 } = getSideIds(side);
+  return {
+    all: [liquidLoop],
+    operatingIds: [MAIN_AC],
+    ...matchAnyFailed(liquidLoop, liquidPump1, liquidPump2),
+  };
+}
+
+export const BOTH_LOOPS_LOST: Condition = {
+  all: SIDES.map((side) => getSideIds(side).liquidLoop),
+  operatingIds: [MAIN_AC],
 };
 
 /** The pack runs without its air cycle machine. */
@@ -41,3 +64,7 @@ export function matchStandbyCooling(side: Side): Condition {
   const { airCycleMachine, pack } = getSideIds(side);
   return { failedIds: [airCycleMachine], operatingIds: [pack] };
 }
+
+export const ANY_HOLD_ARMED: Condition = {
+  anyOf: SECTIONS.map(({ id }) => matchHoldArmed(id)),
+};

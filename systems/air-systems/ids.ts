@@ -17,6 +17,12 @@ export const CABIN_LEAK = "air.cabin-leak";
 export const PASSENGER_OXYGEN = "air.passenger-oxygen";
 export const FORWARD_CARGO_HEAT = "air.cargo-heat.forward";
 export const BULK_CARGO_HEAT = "air.cargo-heat.bulk";
+export const MAIN_AC = "electrical.main-ac";
+export const FMC_IDS = [
+  "navigation.fmc.1",
+  "navigation.fmc.2",
+  "navigation.fmc.3",
+];
 
 type SideIds = Record<
   | "compressor1"
@@ -79,3 +85,11 @@ export const FORWARD = createSection("forward", "Forward", "FWD");
 export const AFT = createSection("aft", "Aft", "AFT");
 export const SECTIONS: readonly Section[] = [FORWARD, AFT];
 export const OUTFLOW_VALVE_IDS = [FORWARD.outflowValve, AFT.outflowValve];
+export const OVERRIDE_VALVE_IDS = [FORWARD.overrideValve, AFT.overrideValve];
+
+export function getOppositeSection(section: Section): Section {
+  return section === FORWARD ? AFT : FORWARD;
+}
+
+/** The cabin zones that each side's trim air serves. */
+export const TRIM_ZONE_NAMES = { left: "B and D", right: "A and C" };
