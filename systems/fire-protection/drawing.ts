@@ -199,6 +199,7 @@ const cabinSmoke: ElementDefinition[] = [
 const apuCompartment: ElementDefinition[] = [
   drawSymbol("bottle", APU_BOTTLE, [180, 382], {
     text: "APU\nBTL",
+    badgePoint: [196, 372],
   }),
   ...drawPipe(APU_AGENT_DELIVERED, "180,402 180,408"),
   drawSymbol("apu", APU, [180, 427], {

@@ -1,15 +1,19 @@
-import { HOT_BATTERY_BUS, MAIN_AC } from "@/systems/electrical/ids";
+import { MAIN_AC } from "@/systems/electrical/ids";
 import {
   APU_FIRE_DETECTED,
+  ENGINE_IDS,
   HYDRAULIC_SYSTEM_IDS,
   matchHoldArmed,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import { SIDES } from "@/systems/shared/sides";
+import { matchAnyLost } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import {
   APU_AGENT_DELIVERED,
   CARGO_AGENT_UNAVAILABLE,
   CARGO_BOTTLES_FIRED,
+  matchEngineFireBurning,
 } from "./conditions";
 import { engineDetectionEffects, engineFireEffects } from "./engineEffects";
 import {
@@ -23,6 +27,7 @@ import {
   CARGO_HOLDS,
   CREW_RESTS,
   ENGINE_BOTTLE_IDS,
+  getSideIds,
   HIGH_RATE_BOTTLES,
   LAVATORY_SMOKE,
   LOW_RATE_BOTTLES,
@@ -179,6 +184,22 @@ const detectionEffects: EffectDefinition[] = [
 const retainedProtectionEffects: EffectDefinition[] = [
   {
     trigger: {
+      anyOf: [
+        matchAnyLost(...ENGINE_IDS),
+        ...SIDES.map(matchEngineFireBurning),
+      ],
+      operatingIds: [
+        MAIN_AC,
+        ...ENGINE_BOTTLE_IDS,
+        ...SIDES.map((side) => getSideIds(side).detection),
+      ],
+      notFailedIds: SIDES.map((side) => getSideIds(side).fireSwitch),
+    },
+    text: "Fire detection works on both engines, running or not, and both bottles are charged for use in either one.",
+    outcome: "kept",
+  },
+  {
+    trigger: {
       all: [MAIN_AC],
       operatingIds: [...ENGINE_BOTTLE_IDS, APU_BOTTLE, APU_DETECTION],
     },
@@ -194,12 +215,6 @@ const retainedProtectionEffects: EffectDefinition[] = [
 
 export const effects: EffectDefinition[] = [
   ...engineFireEffects,
-  {
-    trigger: { all: [HOT_BATTERY_BUS] },
-    text: "With the hot battery bus dead, no engine, APU or cargo bottle can be fired.",
-    outcome: "lost",
-    relatedCardIds: ["electrical"],
-  },
   ...cargoEffects,
   ...apuEffects,
   ...wheelWellEffects,

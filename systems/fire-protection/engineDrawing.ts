@@ -47,13 +47,13 @@ function drawFire(
     allOf: [matchEngineFireOut(side)],
   };
   const flameCenter: Point = [flameX, 150];
-  const captionCenter: Point = [captionX, 175];
+  const captionY = 175;
   return [
     drawSymbol("fire", id, flameCenter, {
       ...FLAME_SIZE,
       visibilityCondition: { not: fireOut },
     }),
-    drawLabel(caption, captionCenter, {
+    drawLabel(caption, [captionX, captionY], {
       componentId: id,
       visibilityCondition: { not: fireOut },
     }),
@@ -62,7 +62,7 @@ function drawFire(
       appearance: "unavailable",
       visibilityCondition: fireOut,
     }),
-    drawLabel("OUT", captionCenter, {
+    drawLabel("OUT", [flameX, captionY], {
       appearance: "standby",
       visibilityCondition: fireOut,
     }),
@@ -84,8 +84,8 @@ function drawNacelle(side: Side, x: number): ElementDefinition[] {
       badgePoint: [x + 42, 110],
     }),
     drawOverheat(overheat, [x, 116]),
-    ...drawFire(side, fire, "FIRE", x - 20, x - 24),
-    ...drawFire(side, persistentFire, "PERSISTS", x + 20, x + 16),
+    ...drawFire(side, fire, "FIRE", x - 20, x - 25),
+    ...drawFire(side, persistentFire, "PERSISTS", x + 20, x + 14),
   ];
 }
 

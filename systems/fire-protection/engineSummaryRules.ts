@@ -180,7 +180,7 @@ function defineDischargeRules(
         notFailedIds: [fire, persistentFire],
       },
       sentence: `The ${side.id} engine is shut down and bottle ${bottleNumber} is spent, with no fire. Bottle ${otherNumber} is left.`,
-      priority: Priority.major + 68,
+      priority: Priority.major + 61,
     },
   ];
 }
@@ -200,7 +200,7 @@ function defineIsolatedEngineRules(side: Side): SummaryRule[] {
         all: ENGINE_BOTTLE_IDS,
       },
       sentence: `The ${side.id} engine is shut down, and no bottle is left if either engine catches fire.`,
-      priority: Priority.major + 68,
+      priority: Priority.major + 61,
     },
     {
       condition: { failedIds: [fireSwitch] },
