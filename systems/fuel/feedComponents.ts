@@ -1,4 +1,3 @@
-import { CHANNELS, L1, L2, R1, R2 } from "@/systems/electrical/channels";
 import {
   citeManual,
   citePreliminaryManual,
@@ -9,35 +8,29 @@ import type { ComponentDefinition } from "@/systems/shared/defineSystem";
 import { getOppositeSide, LEFT, type Side } from "@/systems/shared/sides";
 import { createPair, requireAll, requireAny } from "@/systems/shared/sources";
 import { CENTER_EMPTY, CENTER_TANK, CROSSFEED_VALVE, getSideIds } from "./ids";
+import { listCenterPumpChannels, listMainPumps, type MainPump } from "./pumps";
 
 const FEED_CITATION = citePreliminaryManual("12.20.1");
 
-const MAIN_PUMP_CHANNELS = {
-  left: { forward: R2, aft: L1 },
-  right: { forward: R1, aft: L2 },
-};
-
-function defineMainPump(
-  side: Side,
-  position: "forward" | "aft"
-): ComponentDefinition {
-  const ids = getSideIds(side);
-  const channel = MAIN_PUMP_CHANNELS[side.id][position];
+function defineMainPump({
+  id,
+  side,
+  position,
+  channel,
+}: MainPump): ComponentDefinition {
   return {
-    id: ids[`${position}Pump`],
+    id,
     name: `${side.title} ${position} fuel pump`,
     description: `One of two electric pumps in the ${side.id} main tank, powered by bus ${channel.name}. Either one can feed an engine at any thrust.`,
     kind: "pump",
-    sources: [ids.tank, channel.bus],
+    sources: [getSideIds(side).tank, channel.bus],
     sourceCitation: FEED_CITATION,
   };
 }
 
 function defineCenterPump(side: Side): ComponentDefinition {
   const { centerPump } = getSideIds(side);
-  const atruIds = CHANNELS.filter((channel) => channel.side === side).map(
-    ({ atru }) => atru
-  );
+  const atruIds = listCenterPumpChannels(side).map(({ atru }) => atru);
   return {
     id: centerPump,
     name: `${side.title} center fuel pump`,
@@ -106,8 +99,7 @@ export function defineFeedComponents(side: Side): ComponentDefinition[] {
       statusLabels: { normal: "Holding fuel" },
       sourceCitation: FEED_CITATION,
     },
-    defineMainPump(side, "forward"),
-    defineMainPump(side, "aft"),
+    ...listMainPumps(side).map(defineMainPump),
     defineCenterPump(side),
     defineManifold(side),
     {

@@ -53,3 +53,4 @@ export const JETTISON_NOZZLE_IDS = SIDE_IDS.map(
   ({ jettisonNozzle }) => jettisonNozzle
 );
 export const LEAK_IDS = SIDE_IDS.map(({ leak }) => leak);
+export const SUCTION_FEED_IDS = SIDE_IDS.map(({ suctionFeed }) => suctionFeed);

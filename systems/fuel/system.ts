@@ -10,7 +10,21 @@ export const fuel = defineSystem({
   id: "fuel",
   title: "Fuel",
   order: 7,
-  glossary: {},
+  glossary: {
+    APU: "Auxiliary power unit",
+    "CUTOFF, FIRE SW":
+      "The fuel control switch or fire switch that has closed the valves",
+    DC: "The APU’s direct current fuel pump",
+    ENG: "Engine",
+    "FWD, AFT": "The forward and aft pumps of a main tank",
+    "L, R": "Left, right",
+    "L1 to R2":
+      "Beside a main pump: its AC bus. Under a center pump: its ±270 Vdc supplies",
+    "MAIN JETT": "Main tank jettison valve",
+    NGS: "Nitrogen generation system",
+    NOZZLE: "Jettison nozzle valve",
+    "SPAR VALVE": "The engine’s fuel shutoff at the wing",
+  },
   components,
   alerts,
   effects,
