@@ -28,9 +28,9 @@ import { surfaceDrawing } from "./surfaceDrawing";
 const CABINET_Y = 31;
 const CABINET_SUPPLY_Y = 70;
 const MODE_X = 305;
-const MODE_Y = 319;
-const MODE_INPUT_Y = 349;
-const SWITCH_Y = 384;
+const MODE_Y = 323;
+const MODE_INPUT_Y = 353;
+const SWITCH_Y = 386;
 
 function drawComputer(
   id: ComponentId,
@@ -103,12 +103,12 @@ function drawSideCabinet(side: Side): ElementDefinition[] {
   const battery = getBatteryId(side);
   return mirrorForSide(side, [
     ...drawCabinet(side.id, 42, getPfcId(side)),
-    ...drawNormalSupply(side.id, `electrical.pmg.${side.id}`, "PMG", 22),
-    ...drawFallbackSupply(side.id, `electrical.dc-bus.${side.id}`, "DC", 60),
-    drawLine([createPair(battery, getCabinetId(side.id))], "42,97 42,56"),
-    drawSymbol("battery", battery, [42, 97], {
+    ...drawNormalSupply(side.id, `electrical.pmg.${side.id}`, "PMG", 42),
+    ...drawFallbackSupply(side.id, `electrical.dc-bus.${side.id}`, "DC", 68),
+    drawLine([createPair(battery, getCabinetId(side.id))], "22,97 22,56"),
+    drawSymbol("battery", battery, [22, 97], {
       text: "BATT",
-      width: 44,
+      width: 34,
       height: 20,
     }),
   ]);
@@ -116,34 +116,34 @@ function drawSideCabinet(side: Side): ElementDefinition[] {
 
 const centerCabinets: ElementDefinition[] = [
   ...drawCabinet("c1", 123, getPfcId(CENTER)),
-  ...drawNormalSupply("c1", "electrical.pmg.center", "PMG", 103),
-  ...drawFallbackSupply("c1", "electrical.instrument-bus.captain", "DC", 141),
-  ...drawFallbackSupply("c1", HOT_BATTERY_BUS, "HOT", 141),
+  ...drawNormalSupply("c1", "electrical.pmg.center", "PMG", 123),
+  ...drawFallbackSupply("c1", "electrical.instrument-bus.captain", "DC", 151),
+  ...drawFallbackSupply("c1", HOT_BATTERY_BUS, "HOT", 151),
   ...drawCabinet("c2", 237),
   ...drawNormalSupply(
     "c2",
     "electrical.instrument-bus.first-officer",
     "DC",
-    257
+    237
   ),
-  ...drawFallbackSupply("c2", HOT_BATTERY_BUS, "HOT", 219),
+  ...drawFallbackSupply("c2", HOT_BATTERY_BUS, "HOT", 209),
 ];
 
 const hydraulics: ElementDefinition[] = [
-  drawLabel("HYDRAULICS", [56, 294]),
+  drawLabel("HYDRAULICS", [56, 297]),
   ...POSITIONS.map(({ id, letter }, index) =>
     drawSymbol(
       "reservoir",
       `hydraulic.reservoir.${id}`,
-      [20 + 36 * index, 319],
+      [20 + 36 * index, 323],
       { text: letter, width: 30, height: 30 }
     )
   ),
   drawLine(
     [createPair("hydraulic.reservoir.center", "hydraulic.rat-pump")],
-    "56,319 56,349"
+    "56,323 56,353"
   ),
-  drawSymbol("marker", "hydraulic.rat-pump", [56, 349], {
+  drawSymbol("marker", "hydraulic.rat-pump", [56, 353], {
     text: "RAT PUMP",
     width: 58,
   }),
@@ -171,14 +171,14 @@ function drawModeInput(
       width: 30,
       visibilityCondition,
     }),
-    drawLine([createPair(id, NORMAL_MODE)], `${x},${MODE_INPUT_Y} ${x},335`, {
+    drawLine([createPair(id, NORMAL_MODE)], `${x},${MODE_INPUT_Y} ${x},338`, {
       visibilityCondition,
     }),
   ];
 }
 
 const modeAnnunciation: ElementDefinition[] = [
-  drawLabel("FLT CTRL MODE", [MODE_X, 294]),
+  drawLabel("FLT CTRL MODE", [MODE_X, 297]),
   drawMode(NORMAL_MODE, "NORMAL"),
   drawMode(SECONDARY_MODE, "SECONDARY"),
   drawMode(DIRECT_MODE, "DIRECT"),

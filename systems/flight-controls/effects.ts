@@ -12,12 +12,17 @@ import {
   matchAnyLost,
   matchAnyOperating,
 } from "@/systems/shared/sources";
-import { PRIMARY_SURFACE_IDS, SPOILER_IDS } from "./allocation";
+import {
+  ELECTRIC_SPOILER_IDS,
+  PRIMARY_SURFACE_IDS,
+  SPOILER_IDS,
+} from "./allocation";
 import {
   matchExactlyOneLost,
   matchOnlyLost,
   matchOnlyOperating,
   PRIMARY_SURFACES_LOST,
+  RAT_PRESSURE_ONLY,
 } from "./conditions";
 import {
   ACE_IDS,
@@ -191,6 +196,14 @@ const cabinetPowerEffects: EffectDefinition[] = [
 ];
 
 const retainedControlEffects: EffectDefinition[] = [
+  {
+    trigger: {
+      allOf: [RAT_PRESSURE_ONLY],
+      operatingIds: [NORMAL_MODE, STABILIZER, ...ELECTRIC_SPOILER_IDS],
+    },
+    text: "The mode stays normal. The stabilizer and spoilers 4, 5, 10 and 11 are electric, and still move.",
+    outcome: "kept",
+  },
   {
     trigger: {
       ...matchAnyLost(...HYDRAULIC_SYSTEM_IDS, ...ACE_IDS),

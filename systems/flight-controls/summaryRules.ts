@@ -253,7 +253,7 @@ function defineSideSurfaceRules(side: Side): SummaryRule[] {
           getSurfaceId("aileron", oppositeSide),
         ],
       },
-      sentence: `Less roll at low speed: the ${oppositeSide.id} aileron and both flaperons work without the ${side.id} aileron.`,
+      sentence: `Roll is weaker at low speed, but the ${oppositeSide.id} aileron and both flaperons still move.`,
       priority: Priority.minor + 70,
     },
   ];

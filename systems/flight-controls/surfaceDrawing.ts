@@ -30,8 +30,8 @@ import {
 const WING: Planform = {
   leadingRoot: [168, 88],
   leadingOutboard: [27, 196],
-  tip: [4, 247],
-  trailingOutboard: [17, 232],
+  tip: [4, 245],
+  trailingOutboard: [14, 235],
   trailingKink: [100, 208],
   trailingRoot: [168, 206],
 };
@@ -116,7 +116,7 @@ function drawSpoilers(side: Side): ElementDefinition[] {
     return [
       drawSurface(id, outline, {
         text: String(panelNumber),
-        badgePoint: [x, top - 2],
+        badgePoint: [x, top - 3],
       }),
       ...drawActuators(id, center, y + SPOILER_MARKER_OFFSET, side),
     ];
@@ -128,10 +128,10 @@ function drawSideSurfaces(side: Side): ElementDefinition[] {
   const flaperon = getSurfaceId("flaperon", side);
   const elevator = getSurfaceId("elevator", side);
   return mirrorForSide(side, [
-    drawLabel("SPOILERS", [140, 138]),
+    drawLabel("SPOILERS", [140, 135]),
     ...drawSpoilers(side),
-    drawSurface(aileron, parsePoints("21,217 38,210 38,226 17,232"), {
-      badgePoint: [21, 215],
+    drawSurface(aileron, parsePoints("17,221 38,212 38,227.5 14,235"), {
+      badgePoint: [22, 217],
     }),
     ...drawActuators(aileron, [27.5, 224], 246, side),
     drawLabel("AILERON", [27.5, 273], { componentId: aileron }),

@@ -245,18 +245,11 @@ function defineSpoilerSupplyEffect({
   const panelNumbers = listSpoilerNumbers(
     ({ power, aceKey }) => power.id === id || getAceId(aceKey) === id
   );
+  const supersedingConditions = ELECTRIC_SOURCE_IDS.includes(id)
+    ? [MOST_SPOILERS_LOST, { all: ELECTRIC_SOURCE_IDS }]
+    : [MOST_SPOILERS_LOST];
   return {
-    trigger: {
-      all: [id],
-      not: {
-        anyOf: [
-          MOST_SPOILERS_LOST,
-          ...(ELECTRIC_SOURCE_IDS.includes(id)
-            ? [{ all: ELECTRIC_SOURCE_IDS }]
-            : []),
-        ],
-      },
-    },
+    trigger: { all: [id], not: { anyOf: supersedingConditions } },
     text: `Without ${name}, spoilers ${formatPanelNumbers(panelNumbers)} no longer rise for roll or as a speedbrake.`,
     outcome: "lost",
   };
