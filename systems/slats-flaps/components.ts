@@ -259,6 +259,9 @@ const automaticFunctions: ComponentDefinition[] = [
       "Replaces autogap in secondary mode. With the lever out of UP, it extends the slats fully ahead of need at low speed, and brings them back to the middle position at high speed to ease the load.",
     sources: [SLAT_DRIVE.electricMotor, SLAT_DRIVE.id, LEVER_CONTROL],
     activationCondition: { failedIds: [LEVER_EXTENDED] },
+    statusLabelRules: [
+      { condition: { operatingIds: [AUTOGAP] }, label: "Not needed" },
+    ],
   },
   {
     ...PROTECTION,

@@ -1,9 +1,14 @@
+import { matchAnyFailed } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import {
+  ALTERNATE_CONTROL,
   ALTERNATE_SWITCH,
   CENTER_SYSTEM,
+  DRIVES,
   type Drive,
+  ELECTRONICS,
   HYDRAULIC_MOTOR_ACE_IDS,
+  LEVER,
   LEVER_CONTROL,
   LEVER_EXTENDED,
   NOSE_GEAR_VALVE,
@@ -39,3 +44,59 @@ export function matchAlternateModeNeeded({
     notFailedIds: [id, ALTERNATE_SWITCH],
   };
 }
+
+export function matchPrimaryMode({ id, hydraulicMotor }: Drive): Condition {
+  return { operatingIds: [id, hydraulicMotor] };
+}
+
+export function matchSecondaryMode({ id, electricMotor }: Drive): Condition {
+  return { operatingIds: [id, electricMotor, LEVER_CONTROL] };
+}
+
+export function matchAlternateMode({ id }: Drive): Condition {
+  return { operatingIds: [id, ALTERNATE_CONTROL] };
+}
+
+/** Alternate mode has no motor for the drive, but primary mode would move it. */
+export function matchPrimaryModeNeeded({
+  id,
+  hydraulicMotor,
+  electricMotor,
+}: Drive): Condition {
+  return {
+    failedIds: [ALTERNATE_SWITCH],
+    all: [electricMotor],
+    operatingIds: [LEVER, ELECTRONICS, CENTER_SYSTEM],
+    notFailedIds: [id, hydraulicMotor, NOSE_GEAR_VALVE],
+    not: { all: HYDRAULIC_MOTOR_ACE_IDS },
+  };
+}
+
+/** No mode can move the drive, whatever the crew selects. */
+export function matchDriveInoperative(drive: Drive): Condition {
+  return {
+    all: [drive.id],
+    not: {
+      anyOf: [matchAlternateModeNeeded(drive), matchPrimaryModeNeeded(drive)],
+    },
+  };
+}
+
+export function matchPanelsExtended({ id }: Drive): Condition {
+  return {
+    operatingIds: [id],
+    allOf: [matchAnyFailed(LEVER_EXTENDED, ALTERNATE_SWITCH)],
+  };
+}
+
+function matchBothDrives(matchDrive: (drive: Drive) => Condition): Condition {
+  return { allOf: DRIVES.map(matchDrive) };
+}
+
+export const BOTH_IN_PRIMARY_MODE = matchBothDrives(matchPrimaryMode);
+export const BOTH_IN_SECONDARY_MODE = matchBothDrives(matchSecondaryMode);
+export const BOTH_IN_ALTERNATE_MODE = matchBothDrives(matchAlternateMode);
+export const BOTH_NEED_ALTERNATE_MODE = matchBothDrives(
+  matchAlternateModeNeeded
+);
+export const BOTH_INOPERATIVE = matchBothDrives(matchDriveInoperative);

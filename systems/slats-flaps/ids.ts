@@ -14,6 +14,7 @@ export const FLAP_LOAD_RELIEF = "high-lift.flap-load-relief";
 export const ASYMMETRY_PROTECTION = "high-lift.asymmetry-protection";
 export const CRUISE_FLAPS = "high-lift.cruise-flaps";
 export const CENTER_SYSTEM = "hydraulic.system.center";
+export const MAIN_AC = "electrical.main-ac";
 export const NOSE_GEAR_VALVE = "hydraulic.isolation-valve.nose-gear";
 
 /** Either one commands both hydraulic motors. */
@@ -27,6 +28,7 @@ export interface Drive {
   electricMotor: ComponentId;
   electricMotorAce: ComponentId;
   electricMotorBus: ComponentId;
+  electricMotorBusName: string;
   hydraulicMotor: ComponentId;
   id: ComponentId;
   surface: "slat" | "flap";
@@ -41,6 +43,7 @@ export const SLAT_DRIVE: Drive = {
   electricMotor: "high-lift.slat-electric-motor",
   electricMotorAce: "flight-control.ace.left",
   electricMotorBus: "electrical.ac-bus.l1",
+  electricMotorBusName: "L1",
 };
 
 export const FLAP_DRIVE: Drive = {
@@ -51,12 +54,18 @@ export const FLAP_DRIVE: Drive = {
   electricMotor: "high-lift.flap-electric-motor",
   electricMotorAce: "flight-control.ace.c2",
   electricMotorBus: "electrical.ac-bus.r1",
+  electricMotorBusName: "R1",
 };
 
 export const DRIVES: readonly Drive[] = [SLAT_DRIVE, FLAP_DRIVE];
+export const DRIVE_IDS = DRIVES.map(({ id }) => id);
 export const ELECTRIC_MOTOR_ACE_IDS = DRIVES.map(
   ({ electricMotorAce }) => electricMotorAce
 );
+
+export function getOtherDrive(drive: Drive): Drive {
+  return drive === SLAT_DRIVE ? FLAP_DRIVE : SLAT_DRIVE;
+}
 
 type SideIds = Record<
   | "inboardSlat"
