@@ -12,16 +12,16 @@ import {
   getPitotHeatId,
   getSideIds,
   ICE_DETECTION,
+  PACK_INLET_IDS,
+  PITOT_HEAT_IDS,
+  WINDOW_HEAT_IDS,
   WING_AUTO_CONTROL,
+  WING_MAT_IDS,
 } from "./ids";
 
 const DETECTORS_ALERT = "ICE DETECTORS";
 const ALL_PITOTS_ALERT = "HEAT PITOT L+C+R";
 const WINDOWS_ALERT = "WINDOW HEAT";
-const SIDE_IDS = SIDES.map(getSideIds);
-const WINDOW_HEAT_IDS = SIDE_IDS.flatMap(
-  ({ forwardWindowHeat, sideWindowHeat }) => [forwardWindowHeat, sideWindowHeat]
-);
 
 function defineEngineAlerts(side: Side): AlertDefinition[] {
   const { engine, engineValve, ductLeak, coreAntiIce } = getSideIds(side);
@@ -86,9 +86,7 @@ export const alerts: AlertDefinition[] = [
   {
     text: "ANTI-ICE WING",
     level: "caution",
-    condition: matchWithMainPower(
-      matchAnyLost(...SIDE_IDS.map(({ wingMats }) => wingMats))
-    ),
+    condition: matchWithMainPower(matchAnyLost(...WING_MAT_IDS)),
     meaning: "Neither wing is heated against ice.",
   },
   {
@@ -108,13 +106,13 @@ export const alerts: AlertDefinition[] = [
   {
     text: "ANTI-ICE PACKS",
     level: "advisory",
-    condition: { failedIds: SIDE_IDS.map(({ packInlet }) => packInlet) },
+    condition: { failedIds: PACK_INLET_IDS },
     meaning: "The heaters of both cabin air compressor inlets have failed.",
   },
   {
     text: ALL_PITOTS_ALERT,
     level: "advisory",
-    condition: { all: POSITIONS.map(getPitotHeatId) },
+    condition: { all: PITOT_HEAT_IDS },
     meaning:
       "None of the three airspeed probes is heated, so airspeed may become unreliable in icing.",
   },

@@ -10,16 +10,19 @@ import {
 } from "@/systems/shared/sides";
 import { requireAny, requireFirst } from "@/systems/shared/sources";
 import {
+  BACKUP_BUS,
+  DETECTOR_IDS,
   getPitotHeatId,
   getSideIds,
   ICE_DETECTION,
+  MAIN_AC,
   TAT_HEAT,
+  VOTED_AIRSPEED,
   WING_AUTO_CONTROL,
   WING_CONTROLLER,
 } from "./ids";
 
 const MANUAL = citeManual("3.20.1");
-const MAIN_AC = "electrical.main-ac";
 
 const HEATER = {
   statusLabels: { normal: "Heating", unavailable: "No heat" },
@@ -185,10 +188,7 @@ const detection: ComponentDefinition[] = [
       "Combines the ice detectors with air data, and switches on engine, wing and pack inlet anti-ice. This card assumes flight in icing with the selectors in AUTO, so all three normally run.",
     kind: "computer",
     failable: false,
-    sources: [
-      requireAny(...SIDES.map((side) => getSideIds(side).detector)),
-      "navigation.voted-airspeed",
-    ],
+    sources: [requireAny(...DETECTOR_IDS), VOTED_AIRSPEED],
     statusLabels: { degraded: "On one detector", unavailable: "Not detecting" },
     sourceCitation: MANUAL,
   },
@@ -213,11 +213,8 @@ const wingAntiIce: ComponentDefinition[] = [
     kind: "computer",
     sources: [
       MAIN_AC,
-      ...SIDES.map(({ id, prefix }) =>
-        requireFirst(
-          `electrical.ac-bus.${prefix}2`,
-          `electrical.apu-generator.${id}`
-        )
+      ...SIDES.map(getSideIds).map(({ wingBus, apuGenerator }) =>
+        requireFirst(wingBus, apuGenerator)
       ),
     ],
     degradationCondition: { all: [WING_AUTO_CONTROL] },
@@ -244,7 +241,7 @@ const probeHeat: ComponentDefinition[] = [
     name: "Center pitot heat",
     description:
       "Keeps ice out of the center pitot probe, which also gives the standby display its airspeed. It is the only heater that the ram air turbine powers. The battery does not.",
-    sources: ["electrical.backup-bus"],
+    sources: [BACKUP_BUS],
   },
   {
     ...HEATER,

@@ -1,14 +1,24 @@
-import type { Position, Side } from "@/systems/shared/sides";
+import {
+  POSITIONS,
+  type Position,
+  SIDES,
+  type Side,
+} from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 
 export const ICE_DETECTION = "ice.detection";
 export const WING_AUTO_CONTROL = "ice.wing-auto-control";
 export const WING_CONTROLLER = "ice.wing-controller";
 export const TAT_HEAT = "ice.tat-heat";
+export const MAIN_AC = "electrical.main-ac";
+export const BACKUP_BUS = "electrical.backup-bus";
+export const VOTED_AIRSPEED = "navigation.voted-airspeed";
 
 type SideIds = Record<
   | "engine"
   | "ac115Bus"
+  | "wingBus"
+  | "apuGenerator"
   | "detector"
   | "engineValve"
   | "engineInlet"
@@ -24,10 +34,12 @@ type SideIds = Record<
   ComponentId
 >;
 
-export function getSideIds({ id }: Side): SideIds {
+export function getSideIds({ id, prefix }: Side): SideIds {
   return {
     engine: `engine.${id}`,
     ac115Bus: `electrical.ac-115-bus.${id}`,
+    wingBus: `electrical.ac-bus.${prefix}2`,
+    apuGenerator: `electrical.apu-generator.${id}`,
     detector: `ice.detector.${id}`,
     engineValve: `ice.engine-valve.${id}`,
     engineInlet: `ice.engine-inlet.${id}`,
@@ -46,3 +58,22 @@ export function getSideIds({ id }: Side): SideIds {
 export function getPitotHeatId({ id }: Position): ComponentId {
   return `ice.pitot-heat.${id}`;
 }
+
+function listBothSideIds(key: keyof SideIds): ComponentId[] {
+  return SIDES.map((side) => getSideIds(side)[key]);
+}
+
+export const DETECTOR_IDS = listBothSideIds("detector");
+export const ENGINE_INLET_IDS = listBothSideIds("engineInlet");
+export const CORE_ANTI_ICE_IDS = listBothSideIds("coreAntiIce");
+export const WING_BUS_IDS = listBothSideIds("wingBus");
+export const WING_MAT_IDS = listBothSideIds("wingMats");
+export const PACK_INLET_IDS = listBothSideIds("packInlet");
+export const WIPER_IDS = listBothSideIds("wiper");
+export const FORWARD_WINDOW_HEAT_IDS = listBothSideIds("forwardWindowHeat");
+export const BACKUP_WINDOW_HEAT_IDS = listBothSideIds("backupWindowHeat");
+export const WINDOW_HEAT_IDS = [
+  ...FORWARD_WINDOW_HEAT_IDS,
+  ...listBothSideIds("sideWindowHeat"),
+];
+export const PITOT_HEAT_IDS = POSITIONS.map(getPitotHeatId);
