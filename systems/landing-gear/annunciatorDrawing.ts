@@ -8,7 +8,7 @@ import {
   parsePoints,
 } from "@/systems/shared/drawing";
 import { createBounds } from "@/systems/shared/pathData";
-import { RIGHT, SIDES } from "@/systems/shared/sides";
+import { RIGHT } from "@/systems/shared/sides";
 import type { ComponentId, Condition } from "@/types/condition";
 import type { Appearance, Point } from "@/types/drawing";
 import { DOORS_OPEN, DOWN_SELECTED, matchLegDown } from "./conditions";
@@ -113,14 +113,12 @@ const doors: ElementDefinition[] = [
     "M159,186 L201,186 L201,218 L159,218 Z",
     WHILE_DOORS_OPEN
   ),
-  ...SIDES.flatMap((side) =>
-    mirrorForSide(side, [
-      drawSurface(
-        DOORS,
-        parsePoints("153,182 159,186 159,218 153,222"),
-        WHILE_DOORS_OPEN
-      ),
-    ])
+  ...["153,182 159,186 159,218 153,222", "207,182 201,186 201,218 207,222"].map(
+    (pointList) =>
+      drawSurface(DOORS, parsePoints(pointList), {
+        ...WHILE_DOORS_OPEN,
+        badgePoint: [205, 183],
+      })
   ),
   drawLabel("DOORS\nOPEN", [180, 202], {
     ...WHILE_DOORS_OPEN,

@@ -80,6 +80,9 @@ function defineBrace({ id, side, leg, braceType }: Brace): ComponentDefinition {
 function defineMainGear(side: Side): ComponentDefinition[] {
   const { leg, dragBrace, sideBrace } = getSideIds(side);
   const legDown = matchLegDown(leg);
+  const braceUnlocked = {
+    allOf: [legDown, matchAnyFailed(dragBrace, sideBrace)],
+  };
   return [
     {
       ...LEG,
@@ -88,13 +91,14 @@ function defineMainGear(side: Side): ComponentDefinition[] {
       description:
         "A leg with four braked wheels. It hangs on a mechanical uplock, so losing hydraulic pressure does not drop it. Once released, it falls under its own weight and two braces lock it.",
       sources: [ALTERNATE_PUMP, NORMAL_EXTENSION],
+      degradationCondition: braceUnlocked,
       statusLabelRules: [
         {
           condition: { allOf: [legDown], failedIds: [dragBrace, sideBrace] },
           label: "Down, not locked",
         },
         {
-          condition: { allOf: [legDown, matchAnyFailed(dragBrace, sideBrace)] },
+          condition: braceUnlocked,
           label: "Down, one brace unlocked",
         },
         ...createLegLabelRules(leg),

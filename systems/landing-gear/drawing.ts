@@ -31,6 +31,7 @@ import {
 // A plan view, as on the GEAR synoptic. Normal extension enters from the left, alternate extension from the right.
 const [LEFT_LEG, RIGHT_LEG] = MAIN_LEG_IDS;
 
+/** Both nose wheels share the badge position of the nose leg symbol, so one badge shows. */
 const NOSE_LEG_BADGE_POINT: Point = [206, 140];
 
 const airframe: ElementDefinition[] = [
@@ -108,9 +109,13 @@ function drawMainGear(side: Side): ElementDefinition[] {
       "M71,246 L77,246 L77,278 L86,278 L86,282 L77,282 L77,316 L86,316 L86,320 L62,320 L62,316 L71,316 L71,282 L62,282 L62,278 L71,278 Z"
     ),
     ...drawLegPosition(leg, `${side.letter} MAIN`, [TRUCK_X, 231]),
-    drawSurface(dragBrace, parsePoints("100,217 137,194 140,199 103,222")),
+    drawSurface(dragBrace, parsePoints("100,217 137,194 140,199 103,222"), {
+      badgePoint: [136, 197],
+    }),
     drawLabel("DRAG", [115, 190], { componentId: dragBrace }),
-    drawSurface(sideBrace, parsePoints("103,242 140,249 139,255 102,248")),
+    drawSurface(sideBrace, parsePoints("103,242 140,249 139,255 102,248"), {
+      badgePoint: [138, 251],
+    }),
     drawLabel("SIDE", [125, 264], { componentId: sideBrace }),
   ]);
 }
@@ -184,14 +189,15 @@ const alternateExtension: ElementDefinition[] = [
     anchor: "start",
     componentId: ALTERNATE_PUMP,
   }),
-  drawLine([createPair(ALTERNATE_PUMP, NOSE_LEG)], "262,119 192,119"),
-  drawLine([createPair(ALTERNATE_PUMP, LEFT_LEG)], "262,119 213,236 100,236", {
+  // These lines take the pump's status: supply pairs would be dashed while the legs are unavailable and the pump is on standby.
+  drawLine(ALTERNATE_PUMP, "262,119 200,119"),
+  drawLine(ALTERNATE_PUMP, "262,119 213,236 100,236", {
     junctions: [
       [213, 119],
       [213, 236],
     ],
   }),
-  drawLine([createPair(ALTERNATE_PUMP, RIGHT_LEG)], "262,119 213,236 260,236", {
+  drawLine(ALTERNATE_PUMP, "262,119 213,236 260,236", {
     junctions: [
       [213, 119],
       [213, 236],

@@ -7,6 +7,7 @@ import { brakeEffects } from "./brakeEffects";
 import {
   ALL_LEGS_EXTENDABLE,
   ALL_LEGS_LOCKED_DOWN,
+  BOTH_CCRS_LOST,
   DIFFERENTIAL_BRAKING_AVAILABLE,
   matchAlternateExtensionNeeded,
   matchLegDown,
@@ -129,7 +130,16 @@ const extensionEffects: EffectDefinition[] = [
     severity: "backup",
   },
   {
-    trigger: { all: [RETRACTION], allOf: [ANY_LEG_EXTENDABLE] },
+    trigger: { all: [RETRACTION, ...ENGINE_IDS], allOf: [ANY_LEG_EXTENDABLE] },
+    text: "Once down, the gear cannot be raised, and its drag shortens the glide.",
+    outcome: "lost",
+  },
+  {
+    trigger: {
+      all: [RETRACTION],
+      allOf: [ANY_LEG_EXTENDABLE],
+      not: { all: ENGINE_IDS },
+    },
     text: "Once down, the gear cannot be raised, so a go-around carries its drag.",
     outcome: "lost",
   },
@@ -195,7 +205,15 @@ const steeringEffects: EffectDefinition[] = [
     outcome: "limited",
   },
   {
-    trigger: { all: TILLER_IDS, operatingIds: [STEERING] },
+    trigger: {
+      operatingIds: [STEERING],
+      allOf: [BOTH_CCRS_LOST, matchLegExtendable(NOSE_LEG)],
+    },
+    text: "Nose wheel steering still has pressure, but without either CCR it may not work.",
+    outcome: "limited",
+  },
+  {
+    trigger: { not: BOTH_CCRS_LOST, all: TILLER_IDS, operatingIds: [STEERING] },
     text: "Pedal steering holds the runway centerline, but its 8° is too little for tight taxi turns. The tillers gave 70°.",
     outcome: "limited",
   },

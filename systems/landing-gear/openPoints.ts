@@ -49,7 +49,7 @@ export const openPoints: OpenPointDefinition[] = [
     kind: "not-confirmed",
     componentId: ANTISKID,
     condition: { all: [MAIN_AC], operatingIds: [ANTISKID] },
-    note: "Whether antiskid and the autobrake work without the main buses. This card assumes they can, but count only on pedal braking.",
+    note: "Whether antiskid and the autobrake work without the main buses. This card assumes they can, but promises only pedal braking.",
   },
   {
     kind: "not-confirmed",
