@@ -45,7 +45,6 @@ import {
   PFC_DISCONNECT,
   PFC_IDS,
   RUDDER,
-  SECONDARY_MODE,
   STABILIZER,
   STABILIZER_CHANNEL_IDS,
   STABILIZER_CUTOUT,
@@ -97,6 +96,7 @@ const controlLossRules: SummaryRule[] = [
   },
 ];
 
+/** Secondary mode has no rule here: Navigation and Slats and flaps have one for each of its causes. */
 const modeRules: SummaryRule[] = [
   {
     condition: {
@@ -123,12 +123,6 @@ const modeRules: SummaryRule[] = [
     sentence:
       "The PFCs are disconnected: direct mode, with no autopilot or envelope protection.",
     priority: Priority.severe + 50,
-  },
-  {
-    condition: { operatingIds: [SECONDARY_MODE] },
-    sentence:
-      "The flight controls are in secondary mode, with no autopilot or envelope protection.",
-    priority: Priority.severe,
   },
 ];
 
