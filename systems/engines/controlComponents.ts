@@ -1,18 +1,9 @@
 import { CHANNELS, type Channel } from "@/systems/electrical/channels";
-import {
-  CAPTAIN_BUS,
-  FIRST_OFFICER_BUS,
-  getSideIds as getElectricalIds,
-} from "@/systems/electrical/ids";
+import { getSideIds as getElectricalIds } from "@/systems/electrical/ids";
 import { citeManual, TRAINING_MATERIAL } from "@/systems/shared/citations";
 import { matchFireSwitchPulled } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
-import {
-  getOppositeSide,
-  LEFT,
-  SIDES,
-  type Side,
-} from "@/systems/shared/sides";
+import { SIDES, type Side } from "@/systems/shared/sides";
 import {
   matchAnyFailed,
   NEVER,
@@ -22,7 +13,7 @@ import {
 } from "@/systems/shared/sources";
 import type { SourceGroup } from "@/types/component";
 import { matchEngineFailure } from "./conditions";
-import { getSideIds } from "./ids";
+import { getIgniterBusId, getSideIds } from "./ids";
 
 function listGeneratorChannels(side: Side): Channel[] {
   return CHANNELS.filter((channel) => channel.side === side);
@@ -111,13 +102,12 @@ function defineEecChannel(
 }
 
 function defineIgniter(side: Side, igniterNumber: 1 | 2): ComponentDefinition {
-  const busSide = igniterNumber === 1 ? side : getOppositeSide(side);
   return {
     id: getSideIds(side)[`igniter${igniterNumber}`],
     name: `${side.title} engine igniter ${igniterNumber}`,
     description:
       "One of two spark plugs that light the fuel. A running engine needs neither; after a flameout both fire by themselves, even on standby power.",
-    sources: [busSide === LEFT ? CAPTAIN_BUS : FIRST_OFFICER_BUS],
+    sources: [getIgniterBusId(side, igniterNumber)],
     activationCondition: matchEngineFailure(side),
     statusLabels: { backup: "Firing" },
     sourceCitation: citeManual("7.20.13"),

@@ -1,3 +1,246 @@
+import { CHANNELS } from "@/systems/electrical/channels";
+import {
+  CAPTAIN_BUS,
+  getSideIds as getElectricalIds,
+} from "@/systems/electrical/ids";
+import { matchEngineFireBurning } from "@/systems/fire-protection/conditions";
+import { getSideIds as getFireIds } from "@/systems/fire-protection/ids";
+import { getSideIds as getFuelIds } from "@/systems/fuel/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
+import {
+  drawLabel,
+  drawLine,
+  drawSurface,
+  drawSymbol,
+  mirrorForSide,
+  parsePoints,
+} from "@/systems/shared/drawing";
+import { LEFT, SIDES, type Side } from "@/systems/shared/sides";
+import { createPair } from "@/systems/shared/sources";
+import { drawCutaway } from "./cutawayDrawing";
+import { getIgniterBusId, getSideIds } from "./ids";
 
-export const drawing: ElementDefinition[] = [];
+// Under each engine, oil rises outboard and fuel inboard from the pumps on the gearbox.
+// As on the EICAS engine display, the two fuel columns share the captions between them.
+const OIL_X = 22;
+const FUEL_X = 142;
+const CAPTION_X = 180;
+const FUEL_VALVE_Y = 210;
+const METERING_Y = 246;
+const FILTER_Y = 283;
+const GEARBOX_Y = 323;
+const SPAR_VALVE_Y = 364;
+const EEC_Y = 396;
+const SWITCH_Y = 434;
+
+function drawReverserSupply(side: Side): ElementDefinition[] {
+  const { reverser } = getSideIds(side);
+  const hydraulicSystem = `hydraulic.system.${side.id}`;
+  return [
+    ...[35, 129].map((x) =>
+      drawLabel("REV", [x, 100], { componentId: reverser })
+    ),
+    drawLine([createPair(hydraulicSystem, reverser)], "170,100 148,100"),
+    drawSymbol("marker", hydraulicSystem, [170, 100], { text: side.letter }),
+  ];
+}
+
+function drawIgniter(
+  side: Side,
+  igniterNumber: 1 | 2,
+  x: number
+): ElementDefinition[] {
+  const igniter = getSideIds(side)[`igniter${igniterNumber}`];
+  const bus = getIgniterBusId(side, igniterNumber);
+  return [
+    drawSymbol("igniter", igniter, [x, 158]),
+    drawLabel(`IGN ${igniterNumber}`, [x, 177], { componentId: igniter }),
+    drawSymbol(
+      "marker",
+      bus,
+      [x, 191],
+      bus === CAPTAIN_BUS
+        ? { text: "CAPT", width: 29 }
+        : { text: "F/O", width: 23 }
+    ),
+  ];
+}
+
+function drawFuelSystem(side: Side): ElementDefinition[] {
+  const ids = getSideIds(side);
+  const { manifold, suctionFeed } = getFuelIds(side);
+  const fuelFlow = [
+    createPair(ids.sparValve, ids.engine),
+    createPair(ids.engine, ids.fuelPump),
+    createPair(ids.fuelMeteringUnit, ids.engine),
+    createPair(ids.fuelValve, ids.engine),
+  ];
+  return [
+    drawSymbol("marker", manifold, [FUEL_X, EEC_Y], { text: side.letter }),
+    drawLabel("SUCTION", [153, 416], {
+      componentId: suctionFeed,
+      visibilityCondition: { operatingIds: [suctionFeed] },
+    }),
+    drawLine(fuelFlow, "142,389 142,295"),
+    drawSymbol("valve", ids.sparValve, [FUEL_X, SPAR_VALVE_Y]),
+    drawSymbol("pump", ids.fuelPump, [FUEL_X, GEARBOX_Y]),
+    drawSymbol("filter", ids.fuelFilter, [FUEL_X, FILTER_Y]),
+    drawLine(fuelFlow, "142,271 142,140 106,140"),
+    drawSymbol("unit", ids.fuelMeteringUnit, [FUEL_X, METERING_Y], {
+      text: "FMU",
+      width: 32,
+      height: 22,
+    }),
+    drawSymbol("valve", ids.fuelValve, [FUEL_X, FUEL_VALVE_Y], {
+      badgePoint: [152, 201],
+    }),
+  ];
+}
+
+function drawOilSystem(side: Side): ElementDefinition[] {
+  const { engine, oilPump, oilFilter, oilCooler } = getSideIds(side);
+  const oilFlow = [createPair(engine, oilPump)];
+  return [
+    drawSymbol("pump", oilPump, [OIL_X, GEARBOX_Y]),
+    drawLabel("OIL\nPUMP", [OIL_X, 358], { componentId: oilPump }),
+    drawLine(oilFlow, "22,323 22,295"),
+    drawSymbol("filter", oilFilter, [OIL_X, FILTER_Y], {
+      badgePoint: [13, 274],
+    }),
+    drawLabel("OIL\nFILTER", [39, FILTER_Y], {
+      anchor: "start",
+      componentId: oilFilter,
+    }),
+    drawLine(oilFlow, "22,271 22,259"),
+    drawSymbol("heatExchanger", oilCooler, [OIL_X, METERING_Y], {
+      direction: "right",
+    }),
+    drawLabel("OIL\nCOOLER", [39, METERING_Y], {
+      anchor: "start",
+      componentId: oilCooler,
+    }),
+    drawLine(oilFlow, "22,233 22,140 58,140"),
+  ];
+}
+
+function drawGearbox(side: Side): ElementDefinition[] {
+  const { engine, gearbox, starter, pma } = getSideIds(side);
+  return [
+    drawLine([createPair(engine, gearbox)], "82,220 82,303"),
+    drawSurface(gearbox, parsePoints("4,303 160,303 160,343 4,343"), {
+      isContainer: true,
+      pathData:
+        "M22,303 L142,303 C167,303 167,343 142,343 L22,343 C-3,343 -3,303 22,303 Z",
+    }),
+    drawLabel("GEAR\nBOX", [88, 288], {
+      anchor: "start",
+      componentId: gearbox,
+    }),
+    drawSymbol("motor", starter, [62, GEARBOX_Y], { width: 30, height: 30 }),
+    drawLabel("START", [64, 352], { componentId: starter }),
+    ...CHANNELS.filter((channel) => channel.side === side).map(
+      ({ name, generator }) =>
+        drawSymbol(
+          "marker",
+          generator,
+          [name === "L1" || name === "R2" ? 53 : 75, 366],
+          { text: name, width: 18 }
+        )
+    ),
+    drawSymbol("generator", pma, [102, GEARBOX_Y], {
+      text: "PMA",
+      badgePoint: [113, 309],
+      width: 30,
+      height: 30,
+    }),
+  ];
+}
+
+function drawEec(side: Side): ElementDefinition[] {
+  const { eec, eecChannelA, eecChannelB, eecAlternate, pma } = getSideIds(side);
+  const { ac115Bus } = getElectricalIds(side);
+  const size = { width: 33, height: 20 };
+  // Channel A stays left of channel B after mirroring.
+  const [channelAX, channelBX] = side === LEFT ? [65, 104] : [104, 65];
+  return [
+    drawLine([createPair(pma, eec)], "102,323 102,379"),
+    drawSymbol("unit", eec, [65, EEC_Y], {
+      width: 122,
+      height: 34,
+      isContainer: true,
+    }),
+    drawSymbol("event", eecAlternate, [26, EEC_Y], { ...size, text: "ALTN" }),
+    drawSymbol("computer", eecChannelA, [channelAX, EEC_Y], {
+      ...size,
+      text: "EEC A",
+    }),
+    drawSymbol("computer", eecChannelB, [channelBX, EEC_Y], {
+      ...size,
+      text: "EEC B",
+    }),
+    drawLine([createPair(ac115Bus, eec)], "22,434 22,413"),
+    drawSymbol("marker", ac115Bus, [22, SWITCH_Y], {
+      text: "115 V",
+      width: 32,
+    }),
+  ];
+}
+
+function drawSwitches(side: Side): ElementDefinition[] {
+  const { fuelControl } = getSideIds(side);
+  return [
+    drawSymbol("switch", getFireIds(side).fireSwitch, [71, SWITCH_Y], {
+      text: "FIRE SW",
+      width: 50,
+    }),
+    drawSymbol("switch", fuelControl, [127, SWITCH_Y], {
+      text: "RUN",
+      width: 50,
+      visibilityCondition: { notFailedIds: [fuelControl] },
+    }),
+    drawSymbol("switch", fuelControl, [127, SWITCH_Y], {
+      text: "CUTOFF",
+      width: 50,
+      visibilityCondition: { failedIds: [fuelControl] },
+    }),
+  ];
+}
+
+function drawEngine(side: Side): ElementDefinition[] {
+  return mirrorForSide(side, [
+    ...drawCutaway(side),
+    drawSymbol("event", getSideIds(side).surge, [82, 16], {
+      text: "SURGE",
+      width: 48,
+      height: 16,
+    }),
+    drawLabel(`${side.letter} ENG`, [51, 215], {
+      componentId: getSideIds(side).engine,
+      fontSize: 12,
+    }),
+    drawLabel("FIRE", [110, 215], {
+      appearance: "failed",
+      fontSize: 12,
+      visibilityCondition: matchEngineFireBurning(side),
+    }),
+    ...drawReverserSupply(side),
+    ...drawIgniter(side, 1, 41),
+    ...drawIgniter(side, 2, 123),
+    ...drawFuelSystem(side),
+    ...drawOilSystem(side),
+    ...drawGearbox(side),
+    ...drawEec(side),
+    ...drawSwitches(side),
+  ]);
+}
+
+export const drawing: ElementDefinition[] = [
+  ...SIDES.flatMap(drawEngine),
+  drawLabel("HYD", [CAPTION_X, 116]),
+  drawLabel("FUEL\nVALVE", [CAPTION_X, FUEL_VALVE_Y]),
+  drawLabel("FUEL\nFILTER", [CAPTION_X, FILTER_Y]),
+  drawLabel("FUEL\nPUMP", [CAPTION_X, GEARBOX_Y]),
+  drawLabel("SPAR\nVALVE", [CAPTION_X, SPAR_VALVE_Y]),
+  drawLabel("TANK\nPUMPS", [CAPTION_X, EEC_Y]),
+  drawLabel("FUEL\nCONTROL", [CAPTION_X, SWITCH_Y]),
+];

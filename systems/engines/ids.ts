@@ -1,4 +1,10 @@
-import type { Side } from "@/systems/shared/sides";
+import { CAPTAIN_BUS, FIRST_OFFICER_BUS } from "@/systems/electrical/ids";
+import {
+  getOppositeSide,
+  LEFT,
+  SIDES,
+  type Side,
+} from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 
 type SideIds = Record<
@@ -50,4 +56,14 @@ export function getSideIds({ id }: Side): SideIds {
     reverser: `engine.reverser.${id}`,
     surge: `engine.surge.${id}`,
   };
+}
+
+/** Igniter 1 is on the instrument bus of its own side, igniter 2 on the opposite one. */
+export function getIgniterBusId(side: Side, igniterNumber: 1 | 2): ComponentId {
+  const busSide = igniterNumber === 1 ? side : getOppositeSide(side);
+  return busSide === LEFT ? CAPTAIN_BUS : FIRST_OFFICER_BUS;
+}
+
+export function listBothSideIds(partName: keyof SideIds): ComponentId[] {
+  return SIDES.map((side) => getSideIds(side)[partName]);
 }
