@@ -62,10 +62,12 @@ function listSideIds(key: keyof SideIds): ComponentId[] {
 
 export const IRU_IDS = listSideIds("iru");
 export const AHRU_IDS = listSideIds("ahru");
+export const INERTIAL_UNIT_IDS = [...IRU_IDS, ...AHRU_IDS];
 export const AOA_VANE_IDS = listSideIds("aoaVane");
 export const INR_IDS = listSideIds("inr");
 export const GPS_IDS = listSideIds("gps");
 export const ILS_IDS = listSideIds("ils");
+export const DME_IDS = listSideIds("dme");
 export const RADIO_ALTIMETER_IDS = listSideIds("radioAltimeter");
 export const CCR_IDS = listSideIds("ccr");
 export const SURVEILLANCE_IDS = listSideIds("surveillance");
@@ -89,4 +91,5 @@ export const WEATHER_RADAR = "navigation.weather-radar";
 export const GPWS = "navigation.gpws";
 export const CAPTAIN_DISPLAYS = "navigation.displays.captain";
 export const FIRST_OFFICER_DISPLAYS = "navigation.displays.first-officer";
+export const DISPLAY_IDS = [CAPTAIN_DISPLAYS, FIRST_OFFICER_DISPLAYS];
 export const EICAS = "navigation.eicas";
