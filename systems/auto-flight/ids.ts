@@ -46,6 +46,10 @@ export const DISENGAGE_BAR = "autoflight.disengage-bar";
 export const CAPTAIN_FLIGHT_DIRECTOR = "autoflight.flight-director.captain";
 export const FIRST_OFFICER_FLIGHT_DIRECTOR =
   "autoflight.flight-director.first-officer";
+export const FLIGHT_DIRECTOR_IDS = [
+  CAPTAIN_FLIGHT_DIRECTOR,
+  FIRST_OFFICER_FLIGHT_DIRECTOR,
+];
 export const BASIC_MODES = "autoflight.mode.basic";
 export const FLCH_MODE = "autoflight.mode.flch";
 export const LNAV_MODE = "autoflight.mode.lnav";
