@@ -70,14 +70,17 @@ export interface CapabilityVerdict {
   text: string;
 }
 
+export interface CapabilityRule extends CapabilityVerdict {
+  condition: Condition;
+}
+
 /** Something the crew can still do, such as lower the gear. */
 export interface Capability {
-  cardId: string;
   /** Applies when no rule matches. */
   defaultVerdict: CapabilityVerdict;
   name: string;
   /** The first match wins. */
-  rules: readonly (CapabilityVerdict & { condition: Condition })[];
+  rules: readonly CapabilityRule[];
 }
 
 export interface ScenarioStep {
