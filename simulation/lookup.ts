@@ -1,15 +1,23 @@
 import type { Component } from "@/types/component";
 import type { ComponentId } from "@/types/condition";
 import type { SystemCard } from "@/types/content";
-import type { CompiledAircraft } from "@/types/simulation";
+import type { CompiledAircraft, CompiledComponent } from "@/types/simulation";
 import { getComponentIndex } from "./references";
+
+/** Throws on an unknown id. */
+export function getNode(
+  { graph }: CompiledAircraft,
+  id: ComponentId
+): CompiledComponent {
+  return graph.nodes[getComponentIndex(graph.indexById, id)];
+}
 
 /** For ids from the content. Throws on an unknown id. */
 export function getComponent(
-  { graph }: CompiledAircraft,
+  aircraft: CompiledAircraft,
   id: ComponentId
 ): Component {
-  return graph.nodes[getComponentIndex(graph.indexById, id)].component;
+  return getNode(aircraft, id).component;
 }
 
 /** For ids from a link or from storage. */

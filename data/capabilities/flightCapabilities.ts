@@ -1,0 +1,70 @@
+import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
+import type { Condition } from "@/types/condition";
+import type { Capability } from "@/types/content";
+
+function matchAutothrottleOn({ id }: Side): Condition {
+  return {
+    operatingIds: [
+      "autoflight.autothrottle",
+      `autoflight.autothrottle-servo.${id}`,
+      `engine.${id}`,
+    ],
+  };
+}
+
+/** The three headline facts of the Consequence sheet. */
+export const flightCapabilities: Capability[] = [
+  {
+    name: "Flight control mode",
+    defaultVerdict: { text: "Backup wiring", outcome: "lost" },
+    rules: [
+      {
+        condition: { operatingIds: ["flight-control.mode.normal"] },
+        text: "Normal",
+        outcome: "kept",
+      },
+      {
+        condition: { operatingIds: ["flight-control.mode.secondary"] },
+        text: "Secondary",
+        outcome: "limited",
+      },
+      {
+        condition: { operatingIds: ["flight-control.mode.direct"] },
+        text: "Direct",
+        outcome: "limited",
+      },
+    ],
+  },
+  {
+    name: "Autopilot",
+    defaultVerdict: { text: "Available", outcome: "kept" },
+    rules: [
+      {
+        condition: { all: ["autoflight.autopilot"] },
+        text: "Lost",
+        outcome: "lost",
+      },
+    ],
+  },
+  {
+    name: "Autothrottle",
+    defaultVerdict: { text: "Lost", outcome: "lost" },
+    rules: [
+      {
+        condition: { allOf: SIDES.map(matchAutothrottleOn) },
+        text: "Available",
+        outcome: "kept",
+      },
+      {
+        condition: matchAutothrottleOn(LEFT),
+        text: "Left only",
+        outcome: "limited",
+      },
+      {
+        condition: matchAutothrottleOn(RIGHT),
+        text: "Right only",
+        outcome: "limited",
+      },
+    ],
+  },
+];
