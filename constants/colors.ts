@@ -1,5 +1,7 @@
 export const Colors = {
   background: "#08111b",
+  /** Between `background` and `card`, so that it stands out on both. */
+  panel: "#0b1622",
   card: "#0f1b28",
   surface: "#152434",
   elevated: "#1b2d40",
@@ -13,6 +15,10 @@ export const Colors = {
   accent: "#74c4ff",
   /** Text on the accent and on any solid status color. */
   onAccent: "#06131f",
+  accentSurface: "#10283c",
+  accentBorder: "#27506f",
+  /** Dims the screen behind a sheet. */
+  scrim: "#020509b8",
 } as const;
 
 /** Outline and icon color of each appearance. */
@@ -38,10 +44,10 @@ export const StatusFills = {
   normal: "#112c2a",
   degraded: "#2d2a1f",
   backup: "#10303c",
-  standby: "#0b1622",
+  standby: Colors.panel,
   unavailable: "#09131e",
   failed: "#361b22",
-  selected: "#12283c",
+  selected: Colors.accentSurface,
   neutral: Colors.card,
 } as const;
 
@@ -51,3 +57,6 @@ export const AlertColors = {
   advisory: StatusColors.degraded,
   memo: Colors.text,
 } as const;
+
+/** The night-chart background of tiles and sheets, top to bottom. */
+export const CHART_GRADIENT = [Colors.surface, Colors.card] as const;

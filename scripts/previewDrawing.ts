@@ -8,7 +8,7 @@ import { aircraft } from "@/data/aircraft";
 import { evaluateAircraft } from "@/simulation/evaluateAircraft";
 import { getCard } from "@/simulation/lookup";
 import type { SystemCard } from "@/types/content";
-import { createElementPrimitives } from "@/utils/schematic/elementPrimitives";
+import { getElementPrimitives } from "@/utils/schematic/elementPrimitives";
 import { listBadgePaths, listLayers } from "@/utils/schematic/paintOrder";
 import type { Primitives } from "@/utils/schematic/primitives";
 import { getFontPath } from "./support/fonts";
@@ -45,7 +45,7 @@ function renderPanel(
     evaluateAircraft(aircraft, failedIds)
   ).flat();
   const primitives = visibleElements.map(({ element, appearance }) =>
-    createElementPrimitives(element, appearance)
+    getElementPrimitives(element, appearance)
   );
   const badges = { paths: listBadgePaths(visibleElements), texts: [] };
   return createElement(

@@ -60,7 +60,7 @@ function createArtworkPath(
   }
 }
 
-export function createElementPrimitives(
+function createElementPrimitives(
   element: DrawingElement,
   appearance: Appearance
 ): Primitives {
@@ -74,4 +74,19 @@ export function createElementPrimitives(
     default:
       return createShapePrimitives(element, appearance);
   }
+}
+
+const primitiveCache = new Map<string, Primitives>();
+
+/** Cached, because cards and thumbnails draw the same elements in the same few appearances. */
+export function getElementPrimitives(
+  element: DrawingElement,
+  appearance: Appearance
+): Primitives {
+  const cacheKey = `${element.id} ${appearance}`;
+  const primitives =
+    primitiveCache.get(cacheKey) ??
+    createElementPrimitives(element, appearance);
+  primitiveCache.set(cacheKey, primitives);
+  return primitives;
 }

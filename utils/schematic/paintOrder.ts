@@ -39,15 +39,22 @@ function getLayerName({
   }
 }
 
+export function listVisibleElements(
+  card: SystemCard,
+  state: AircraftState
+): VisibleElement[] {
+  return card.drawingPaths.flatMap((element) => {
+    const appearance = getElementAppearance(aircraft, state, element);
+    return appearance ? { element, appearance } : [];
+  });
+}
+
 /** The visible elements of `card` in `state`, as layers from back to front. */
 export function listLayers(
   card: SystemCard,
   state: AircraftState
 ): VisibleElement[][] {
-  const visibleElements = card.drawingPaths.flatMap((element) => {
-    const appearance = getElementAppearance(aircraft, state, element);
-    return appearance ? { element, appearance } : [];
-  });
+  const visibleElements = listVisibleElements(card, state);
   return LAYER_NAMES.map((layerName) =>
     visibleElements.filter((visible) => getLayerName(visible) === layerName)
   );

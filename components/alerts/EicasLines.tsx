@@ -1,0 +1,94 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Chip } from "@/components/ui/Chip";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Colors } from "@/constants/colors";
+import type { AlertDef } from "@/types/content";
+import { describeLines } from "@/utils/alertText";
+import { openRoute, type QuizParameter } from "@/utils/navigation";
+import { EicasLine } from "./EicasLine";
+
+/** In characters. On a phone, a longer line would run under the "more" chip. */
+const LONGEST_LINE_BESIDE_CHIP = 16;
+
+interface EicasLinesProps {
+  columnCount: number;
+  isAlertingAvailable: boolean;
+  lines: readonly AlertDef[];
+  quiz: QuizParameter;
+  rowCount: number;
+}
+
+function countVisibleLines(
+  lines: readonly AlertDef[],
+  capacity: number
+): number {
+  if (lines.length <= capacity) {
+    return lines.length;
+  }
+  return lines[capacity - 1].text.length > LONGEST_LINE_BESIDE_CHIP
+    ? capacity - 1
+    : capacity;
+}
+
+/** The lines that fit and a count of the rest. A tap opens the full list. */
+export function EicasLines({
+  lines,
+  isAlertingAvailable,
+  rowCount,
+  columnCount,
+  quiz,
+}: EicasLinesProps): ReactNode {
+  if (lines.length === 0) {
+    return (
+      <View accessible style={styles.message}>
+        {!isAlertingAvailable && (
+          <AppText variant="bodyStrong">EICAS unavailable</AppText>
+        )}
+        <AppText color={Colors.mutedText}>
+          {isAlertingAvailable
+            ? "No alerts"
+            : "No line, lamp or sound reaches the crew."}
+        </AppText>
+      </View>
+    );
+  }
+  const visibleLines = lines.slice(
+    0,
+    countVisibleLines(lines, rowCount * columnCount)
+  );
+  const hiddenCount = lines.length - visibleLines.length;
+  const columnStarts = Array.from(
+    { length: columnCount },
+    (_, columnIndex) => columnIndex * rowCount
+  );
+  return (
+    <SpringPressable
+      accessibilityHint="Opens the full list with what each line means"
+      accessibilityLabel={`EICAS. ${describeLines(lines)}`}
+      onPress={() => openRoute({ pathname: "/eicas", params: { quiz } })}
+      style={styles.columns}
+    >
+      {columnStarts.map((startIndex) => (
+        <View key={startIndex} style={styles.column}>
+          {visibleLines.slice(startIndex, startIndex + rowCount).map((line) => (
+            <EicasLine key={line.id} line={line} />
+          ))}
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <View style={styles.moreChip}>
+          <Chip label={`+${hiddenCount} more`} />
+        </View>
+      )}
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flexGrow: 1, justifyContent: "center" },
+  columns: { flexGrow: 1, flexDirection: "row" },
+  column: { flex: 1 },
+  moreChip: { position: "absolute", right: -2, bottom: -4 },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { ListRow } from "@/components/ui/ListRow";
+import { ListSection } from "@/components/ui/ListSection";
+import { getStatusIcon } from "@/components/ui/statusIcons";
+import { aircraft } from "@/data/aircraft";
+import { selectActiveBackups } from "@/simulation/consequences";
+import type { AircraftState } from "@/types/simulation";
+import { openPartInfo, type QuizParameter } from "@/utils/navigation";
+
+export function BackupSection({
+  state,
+  quiz,
+}: {
+  state: AircraftState;
+  quiz: QuizParameter;
+}): ReactNode {
+  const backups = selectActiveBackups(aircraft, state);
+  return (
+    <ListSection title="Backups that took over">
+      {backups.length === 0 && (
+        <ListRow icon={getStatusIcon("standby")} text="No backup is running." />
+      )}
+      {backups.map(({ id, name, takeoverText }) => (
+        <ListRow
+          detail={takeoverText}
+          icon={getStatusIcon("backup")}
+          key={id}
+          onPress={() => openPartInfo(id, quiz)}
+          title={name}
+        />
+      ))}
+    </ListSection>
+  );
+}
