@@ -1,0 +1,20 @@
+import { aircraft } from "@/data/aircraft";
+import { getBounds } from "@/simulation/geometry";
+import { getCard } from "@/simulation/lookup";
+
+/** Where the center of the first shape of `componentId` lies in a viewport of `width` x `height` at Fit. */
+export function getFitPoint(cardId, componentId, { width, height }) {
+  const { drawingPaths, viewBox } = getCard(aircraft, cardId);
+  const shape = drawingPaths.find(
+    (element) => element.kind === "shape" && element.componentId === componentId
+  );
+  if (!shape) {
+    throw new Error(`Card "${cardId}" has no shape for "${componentId}"`);
+  }
+  const { left, right, top, bottom } = getBounds(shape.points);
+  const unitSize = Math.min(width / viewBox.w, height / viewBox.h);
+  return {
+    x: width / 2 + ((left + right - viewBox.w) / 2) * unitSize,
+    y: height / 2 + ((top + bottom - viewBox.h) / 2) * unitSize,
+  };
+}
