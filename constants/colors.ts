@@ -51,6 +51,9 @@ export const StatusFills = {
   neutral: Colors.card,
 } as const;
 
+/** The marker of a healthy supply from another card. */
+export const MarkerColors = { fill: "#1f5343", text: "#a9f0cf" } as const;
+
 export const AlertColors = {
   warning: StatusColors.failed,
   caution: StatusColors.degraded,

@@ -1,4 +1,9 @@
-import { Colors, StatusColors, StatusFills } from "@/constants/colors";
+import {
+  Colors,
+  MarkerColors,
+  StatusColors,
+  StatusFills,
+} from "@/constants/colors";
 import { FontFamily } from "@/constants/fonts";
 import { getBounds, SHAPE_FONT_SIZE } from "@/simulation/geometry";
 import {
@@ -47,16 +52,19 @@ function getColor(shape: ShapeElement, appearance: Appearance): string {
     : StatusColors[appearance];
 }
 
+/** A healthy supply from another card needs no attention, so its marker is a quiet tag. */
+function isQuietMarker(
+  { symbol }: ShapeElement,
+  appearance: Appearance
+): boolean {
+  return symbol === "marker" && appearance === "normal";
+}
+
 function isSolid({ symbol }: ShapeElement, appearance: Appearance): boolean {
-  if (symbol === "marker") {
-    return (
-      appearance === "normal" ||
-      appearance === "backup" ||
-      appearance === "selected"
-    );
-  }
   return (
-    appearance === "selected" || (symbol === "fire" && appearance === "failed")
+    appearance === "selected" ||
+    (symbol === "marker" && appearance === "backup") ||
+    (symbol === "fire" && appearance === "failed")
   );
 }
 
@@ -81,9 +89,13 @@ function createBody(
   shape: ShapeElement,
   appearance: Appearance
 ): PathPrimitive {
+  const d = createOutlinePath(shape);
+  if (isQuietMarker(shape, appearance)) {
+    return { d, fill: MarkerColors.fill };
+  }
   const color = getColor(shape, appearance);
   return {
-    d: createOutlinePath(shape),
+    d,
     fill: isSolid(shape, appearance) ? color : StatusFills[appearance],
     stroke: color,
     strokeWidth: isLit(appearance) || appearance === "failed" ? 1.4 : 0.9,
@@ -132,6 +144,9 @@ function createUnitDetails(
 function getTextColor(shape: ShapeElement, appearance: Appearance): string {
   if (isSolid(shape, appearance)) {
     return Colors.onAccent;
+  }
+  if (isQuietMarker(shape, appearance)) {
+    return MarkerColors.text;
   }
   if (isDormantEvent(shape, appearance)) {
     return Colors.mutedText;
