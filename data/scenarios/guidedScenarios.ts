@@ -1,17 +1,16 @@
 import type { Scenario } from "@/types/content";
+import { defineScenario } from "./defineScenario";
 
 const RAT_ONLY = ["engine.left", "engine.right", "apu.engine"];
 
-const dualEngineFailure: Scenario = {
+const dualEngineFailure = defineScenario({
   id: "dual-engine-failure",
   title: "Dual engine failure",
   description: "Both engines stop, and the APU will not start.",
   question: "Both engines have failed, and the APU will not start.",
   prompt: "What still has power, and what still moves?",
   failedIds: RAT_ONLY,
-  primaryCardId: "electrical",
   cardIds: ["electrical", "engines", "hydraulics", "flight-controls"],
-  quizzable: true,
   steps: [
     {
       title: "The left engine fails",
@@ -34,7 +33,7 @@ const dualEngineFailure: Scenario = {
       failedIds: [...RAT_ONLY, "electrical.rat-generator"],
     },
   ],
-};
+});
 
 const ALL_FLUID_LOST = [
   "hydraulic.reservoir.left",
@@ -42,16 +41,14 @@ const ALL_FLUID_LOST = [
   "hydraulic.reservoir.right",
 ];
 
-const tripleHydraulicLoss: Scenario = {
+const tripleHydraulicLoss = defineScenario({
   id: "triple-hydraulic-loss",
   title: "Triple hydraulic loss",
   description: "All three systems run dry.",
   question: "All three hydraulic systems have lost their fluid.",
   prompt: "What still moves, and how do you fly it?",
   failedIds: ALL_FLUID_LOST,
-  primaryCardId: "flight-controls",
   cardIds: ["flight-controls", "hydraulics", "slats-flaps", "landing-gear"],
-  quizzable: true,
   steps: [
     {
       title: "The left system leaks",
@@ -79,14 +76,14 @@ const tripleHydraulicLoss: Scenario = {
       ],
     },
   ],
-};
+});
 
 const FIRE = ["fire.engine-fire.left", "fire.persistent-fire.left"];
 const CUTOFF = [...FIRE, "engine.fuel-control.left"];
 const SWITCH_PULLED = [...CUTOFF, "fire.engine-switch.left"];
 const FIRST_BOTTLE = [...SWITCH_PULLED, "fire.engine-discharge.left-1"];
 
-const engineFireSecondBottle: Scenario = {
+const engineFireSecondBottle = defineScenario({
   id: "engine-fire-second-bottle",
   title: "Engine fire, second bottle",
   description: "One bottle is not enough.",
@@ -94,9 +91,7 @@ const engineFireSecondBottle: Scenario = {
   prompt:
     "What has the fire switch cut off, and what is left to fight the fire?",
   failedIds: FIRST_BOTTLE,
-  primaryCardId: "fire-protection",
   cardIds: ["fire-protection", "engines", "electrical", "hydraulics"],
-  quizzable: true,
   steps: [
     {
       title: "The left engine catches fire",
@@ -124,7 +119,7 @@ const engineFireSecondBottle: Scenario = {
       failedIds: [...FIRST_BOTTLE, "fire.engine-discharge.left-2"],
     },
   ],
-};
+});
 
 export const guidedScenarios: Scenario[] = [
   dualEngineFailure,

@@ -1,0 +1,75 @@
+import type { Scenario } from "@/types/content";
+import { defineScenario } from "./defineScenario";
+
+export const avionicsScenarios: Scenario[] = [
+  {
+    id: "two-autoflight-computers",
+    title: "Two autoflight computers",
+    description: "The left and center computers fail.",
+    question: "The left and center autoflight computers have failed.",
+    prompt: "Do you keep the autopilot, and can it land?",
+    failedIds: ["autoflight.computer.left", "autoflight.computer.center"],
+    cardIds: ["auto-flight"],
+  },
+  {
+    id: "both-radio-altimeters",
+    title: "Both radio altimeters",
+    description: "The left and right radio altimeters fail.",
+    question: "Both radio altimeters have failed.",
+    prompt: "Do you keep the autopilot, and can it land?",
+    failedIds: [
+      "navigation.radio-altimeter.left",
+      "navigation.radio-altimeter.right",
+    ],
+    cardIds: ["auto-flight", "navigation"],
+  },
+  {
+    id: "left-autothrottle-servo",
+    title: "Left autothrottle servo",
+    description: "One thrust lever motor fails.",
+    question: "The left autothrottle servo has failed.",
+    prompt: "How is thrust set on each engine?",
+    failedIds: ["autoflight.autothrottle-servo.left"],
+    cardIds: ["auto-flight"],
+  },
+  {
+    id: "three-pitots",
+    title: "Three pitots",
+    description: "The left, center and right pitots fail.",
+    question: "All three pitot systems have failed.",
+    prompt: "Where does speed come from, and which control mode are you in?",
+    failedIds: [
+      "navigation.pitot.left",
+      "navigation.pitot.center",
+      "navigation.pitot.right",
+    ],
+    cardIds: ["navigation", "flight-controls", "auto-flight", "ice-rain"],
+  },
+  {
+    id: "both-irus",
+    title: "Both IRUs",
+    description: "Both inertial reference units fail.",
+    question: "Both inertial reference units have failed.",
+    prompt: "Do you still have attitude and position, and from what?",
+    failedIds: ["navigation.iru.left", "navigation.iru.right"],
+    cardIds: ["navigation"],
+  },
+  {
+    id: "three-fmcs",
+    title: "Three FMCs",
+    description: "Every flight management computer fails.",
+    question: "All three flight management computers have failed.",
+    prompt: "What do you navigate with?",
+    failedIds: ["navigation.fmc.1", "navigation.fmc.2", "navigation.fmc.3"],
+    cardIds: ["navigation", "auto-flight"],
+  },
+  {
+    id: "both-ccrs",
+    title: "Both CCRs",
+    description: "Both common computing resources fail.",
+    question: "Both common computing resources have failed.",
+    prompt: "Which instruments are left, and what does EICAS show?",
+    failedIds: ["navigation.ccr.left", "navigation.ccr.right"],
+    cardIds: ["navigation", "auto-flight", "landing-gear"],
+  },
+].map(defineScenario);

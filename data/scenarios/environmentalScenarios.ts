@@ -1,0 +1,72 @@
+import type { Scenario } from "@/types/content";
+import { defineScenario } from "./defineScenario";
+
+export const environmentalScenarios: Scenario[] = [
+  {
+    id: "both-liquid-cooling-loops",
+    title: "Both liquid cooling loops",
+    description: "Both power electronics loops lose coolant.",
+    question: "Both liquid cooling loops have lost their coolant.",
+    prompt: "Which large loads stop, and does the cabin hold pressure?",
+    failedIds: ["air.liquid-loop.left", "air.liquid-loop.right"],
+    cardIds: ["air-systems", "hydraulics", "electrical", "fuel"],
+  },
+  {
+    id: "three-cabin-air-compressors",
+    title: "Three cabin compressors",
+    description: "Compressors L1, L2 and R1 fail.",
+    question: "Cabin air compressors L1, L2 and R1 have failed.",
+    prompt: "Which packs run, and does the cabin hold pressure?",
+    failedIds: ["air.compressor.l1", "air.compressor.l2", "air.compressor.r1"],
+    cardIds: ["air-systems"],
+  },
+  {
+    id: "both-outflow-valves",
+    title: "Both outflow valves",
+    description: "Both valves lose automatic control.",
+    question: "Both outflow valves have lost automatic control.",
+    prompt: "What controls cabin pressure now?",
+    failedIds: ["air.outflow-valve.forward", "air.outflow-valve.aft"],
+    cardIds: ["air-systems"],
+  },
+  {
+    id: "decompression",
+    title: "Decompression",
+    description: "A large cabin leak opens in cruise.",
+    question: "The cabin has a large leak in cruise.",
+    prompt: "Can the packs keep up, and what deploys?",
+    failedIds: ["air.cabin-leak"],
+    cardIds: ["air-systems"],
+  },
+  {
+    id: "both-ice-detectors",
+    title: "Both ice detectors",
+    description: "Both detectors fail in icing.",
+    question: "Both ice detectors have failed in icing conditions.",
+    prompt: "Do you still have engine and wing anti-ice, and how?",
+    failedIds: ["ice.detector.left", "ice.detector.right"],
+    cardIds: ["ice-rain"],
+  },
+  {
+    id: "left-wing-heater-mats",
+    title: "Left wing heater mats",
+    description: "One wing’s mats fail in icing.",
+    question: "The left wing’s heater mats have failed in icing conditions.",
+    prompt: "What happens on the right wing?",
+    failedIds: ["ice.wing-mats.left"],
+    cardIds: ["ice-rain"],
+  },
+  {
+    id: "three-pitot-heaters",
+    title: "Three pitot heaters",
+    description: "Every pitot loses its heat in icing.",
+    question: "All three pitot heaters have failed in icing conditions.",
+    prompt: "What does this mean for your airspeed?",
+    failedIds: [
+      "ice.pitot-heat.left",
+      "ice.pitot-heat.center",
+      "ice.pitot-heat.right",
+    ],
+    cardIds: ["ice-rain"],
+  },
+].map(defineScenario);
