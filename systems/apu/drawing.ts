@@ -192,7 +192,10 @@ const extinguishing: ElementDefinition[] = [
   }),
   drawSymbol("bottle", APU_BOTTLE, [322, UPPER_ROW_Y]),
   drawLabel("BOTTLE", [300, 321], { anchor: "end", componentId: APU_BOTTLE }),
-  drawSymbol("marker", HOT_BATTERY_BUS, [286, 335], { text: "HOT", width: 28 }),
+  drawSymbol("marker", HOT_BATTERY_BUS, [274, 335], {
+    text: "HOT BATT",
+    width: 54,
+  }),
   drawLine(APU_FIRE_SWITCH, "322,428 322,348"),
   drawSymbol("switch", APU_FIRE_SWITCH, [322, LOWER_ROW_Y], {
     text: "FIRE SW",

@@ -20,7 +20,7 @@ export const apu = defineSystem({
     EGT: "Exhaust gas temperature",
     "ENG GENS": "Engine generators L1 to R2",
     "FIRE SW": "APU fire switch",
-    HOT: "The hot battery bus, which fires the bottle",
+    "HOT BATT": "The hot battery bus, which fires the bottle",
     IGN: "Ignition",
     "L, R": "The left and right APU generators",
     "L MAIN": "Left main fuel tank",

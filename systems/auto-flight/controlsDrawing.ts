@@ -1,4 +1,4 @@
-import { drawDcBusMarker } from "@/systems/navigation/busMarkers";
+import { drawLostDcBus, drawLostSupply } from "@/systems/navigation/busMarkers";
 import {
   createDiscPath,
   createPanelPath,
@@ -28,7 +28,9 @@ import {
 } from "./ids";
 
 export const QUADRANT_X = 63;
-export const ACE_X = 317;
+export const AUTOPILOT_X = 244;
+export const COLUMN_SPACING = 73;
+export const COMMAND_Y = 297;
 const CONTROL_Y = 390;
 const BACKDRIVE_Y = 330;
 const MOTOR_SIZE = { width: 22, height: 22 };
@@ -59,7 +61,7 @@ interface BackdrivenControl extends ControlOutline {
 const BACKDRIVEN_CONTROLS: Record<BackdriveAxis, BackdrivenControl> = {
   wheel: {
     caption: "WHEEL",
-    x: 172,
+    x: AUTOPILOT_X - COLUMN_SPACING,
     inputY: 390,
     outlinePath:
       "M-10,-6 L10,-6 L13,3 Q24,7 26,0 L25,-19 C25,-27 34,-27 35,-19 C40,6 36,18 20,19 L7,20 L6,40 L-6,40 L-7,20 L-20,19 C-36,18 -40,6 -35,-19 C-34,-27 -25,-27 -25,-19 L-26,0 Q-24,7 -13,3 Z",
@@ -70,7 +72,7 @@ const BACKDRIVEN_CONTROLS: Record<BackdriveAxis, BackdrivenControl> = {
   },
   column: {
     caption: "COLUMN",
-    x: 244,
+    x: AUTOPILOT_X,
     inputY: 380,
     outlinePath:
       "M-5,-9 Q-5,-16 2,-16 L11,-16 L10,-26 C10,-31 16,-31 17,-26 L19,-6 C19,0 13,0 12,-5 L12,-7 L4,-6 L4,27 C12,33 7,41 0,41 C-7,41 -12,33 -5,27 Z",
@@ -81,7 +83,7 @@ const BACKDRIVEN_CONTROLS: Record<BackdriveAxis, BackdrivenControl> = {
   },
   pedal: {
     caption: "PEDALS",
-    x: ACE_X,
+    x: AUTOPILOT_X + COLUMN_SPACING,
     inputY: 426,
     outlinePath:
       "M-27,-20 L-11,-20 Q-7,-20 -7,-16 L-8,13 Q-8,17 -12,17 L-16,17 L-16,33 L16,33 L16,17 L12,17 Q8,17 8,13 L7,-16 Q7,-20 11,-20 L27,-20 Q31,-20 31,-16 L30,13 Q30,17 26,17 L22,17 L22,37 Q22,40 19,40 L-19,40 Q-22,40 -22,37 L-22,17 L-26,17 Q-30,17 -30,13 L-31,-16 Q-31,-20 -27,-20 Z",
@@ -134,10 +136,8 @@ function drawBackdrive(axis: BackdriveAxis): ElementDefinition[] {
     drawLabel(control.caption, [control.x, 441], { componentId: id }),
     drawLine(
       [createPair(AUTOPILOT, id)],
-      `${ACE_X},316 ${ACE_X},${BACKDRIVE_Y} ${control.x},${control.inputY}`,
-      {
-        junctions: axis === "wheel" ? [] : [[control.x, BACKDRIVE_Y]],
-      }
+      `${AUTOPILOT_X},${COMMAND_Y} ${AUTOPILOT_X},${BACKDRIVE_Y} ${control.x},${control.inputY}`,
+      { junctions: [[AUTOPILOT_X, BACKDRIVE_Y]] }
     ),
   ];
 }
@@ -148,29 +148,27 @@ function drawThrustLever(side: Side): ElementDefinition[] {
     QUADRANT_X + (side === LEFT ? x : -x),
     CONTROL_Y + y,
   ];
-  const motorCenter = transformPoint([-43, 8]);
+  const motorCenter = transformPoint([-43, 4]);
   return [
     ...drawControl(servo, THRUST_LEVER, transformPoint),
     drawArtwork("panel", createPanelPath(transformPoint([-12, 6]), 13, 36, 5)),
     drawSymbol("motor", servo, motorCenter, MOTOR_SIZE),
-    drawLabel("SERVO", transformPoint([-42.5, 27]), { componentId: servo }),
+    drawLabel("SERVO", transformPoint([-42.5, 23]), { componentId: servo }),
     drawLine(
       [createPair(servo, AUTOTHROTTLE)],
-      `${QUADRANT_X},292 ${QUADRANT_X},323 ${formatPoint(motorCenter)} ${formatPoint(transformPoint([-12, 8]))}`,
+      `${QUADRANT_X},${COMMAND_Y} ${QUADRANT_X},323 ${formatPoint(motorCenter)} ${formatPoint(transformPoint([-12, 4]))}`,
       { junctions: [[QUADRANT_X, 323]] }
     ),
-    drawSymbol("marker", `engine.${side.id}`, transformPoint([-12, 33]), {
-      text: side.letter,
-    }),
+    drawLostSupply(`engine.${side.id}`, "ENG", transformPoint([-14, 37]), 25),
   ];
 }
 
 export const controlsDrawing: ElementDefinition[] = [
-  drawArtwork("airframe", createPanelPath([QUADRANT_X, 403], 45, 60, 9)),
+  drawArtwork("airframe", createPanelPath([QUADRANT_X, 396], 45, 44, 9)),
   ...SIDES.flatMap(drawThrustLever),
-  drawDcBusMarker(LEFT, [QUADRANT_X - 16, 337]),
-  drawDcBusMarker(RIGHT, [QUADRANT_X + 16, 337]),
+  drawLostDcBus(LEFT, [QUADRANT_X - 16, 337]),
+  drawLostDcBus(RIGHT, [QUADRANT_X + 16, 337]),
   drawLabel("THRUST LEVERS", [QUADRANT_X, 441]),
-  drawLabel("BACKDRIVE", [208, 322]),
+  drawLabel("BACKDRIVE", [208, 321]),
   ...BACKDRIVE_AXES.flatMap(drawBackdrive),
 ];

@@ -4,20 +4,15 @@ import {
   NORMAL_MODE,
   RIGHT_ELEVATOR,
 } from "@/systems/flight-controls/ids";
+import { drawLostSupply } from "@/systems/navigation/busMarkers";
 import {
   FLIGHT_MANAGEMENT,
   getSideIds,
   INERTIAL_DATA,
   VOTED_AIRSPEED,
 } from "@/systems/navigation/ids";
-import { createPanelPath } from "@/systems/navigation/instrumentArtwork";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
-import {
-  drawArtwork,
-  drawLabel,
-  drawLine,
-  drawSymbol,
-} from "@/systems/shared/drawing";
+import { drawLabel, drawLine, drawSymbol } from "@/systems/shared/drawing";
 import {
   POSITIONS,
   type Position,
@@ -26,7 +21,13 @@ import {
 } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
 import { annunciatorDrawing } from "./annunciatorDrawing";
-import { ACE_X, controlsDrawing, QUADRANT_X } from "./controlsDrawing";
+import {
+  AUTOPILOT_X,
+  COLUMN_SPACING,
+  COMMAND_Y,
+  controlsDrawing,
+  QUADRANT_X,
+} from "./controlsDrawing";
 import {
   AUTOPILOT,
   AUTOTHROTTLE,
@@ -39,14 +40,14 @@ import {
 import { panelDrawing } from "./panelDrawing";
 
 // Commands flow down from the panel: thrust on the left, flight path on the right.
-const INPUT_Y = 209;
-const COMPUTER_Y = 233;
-const HOST_Y = 257.5;
+const INPUT_Y = 211;
+const COMPUTER_Y = 238;
+const HOST_Y = 263;
+const HOST_OFFSET = 17;
 const OUTPUT_Y = 273;
-const COMMAND_Y = 297;
 const THRUST_MANAGEMENT_X = { left: 34, right: 92 } as const;
-const COMPUTER_X = { left: 223, center: 277, right: 331 } as const;
-const COMPUTER_SIZE = { width: 47, height: 27 };
+const COMPUTER_SIZE = { width: 48, height: 30 };
+const COMMAND_HEIGHT = 24;
 
 function drawThrustManagement(side: Side): ElementDefinition[] {
   const id = getThrustManagementId(side);
@@ -54,81 +55,73 @@ function drawThrustManagement(side: Side): ElementDefinition[] {
   return [
     drawLine(
       [createPair(MCP, AUTOTHROTTLE)],
-      `${QUADRANT_X},200 ${QUADRANT_X},${INPUT_Y} ${x},219`,
+      `${QUADRANT_X},200 ${QUADRANT_X},${INPUT_Y} ${x},222`,
       { junctions: [[QUADRANT_X, INPUT_Y]] }
     ),
     drawSymbol("computer", id, [x, COMPUTER_Y], {
       ...COMPUTER_SIZE,
       text: `THRUST\nMGT ${side.letter}`,
     }),
-    drawSymbol("marker", getSideIds(side).ccr, [x, HOST_Y], {
-      text: "CCR",
-      width: 28,
-    }),
+    drawLostSupply(getSideIds(side).ccr, "CCR", [x - HOST_OFFSET, HOST_Y], 26),
     drawLine(
       SERVO_IDS.map((servo) => createPair(id, servo)),
-      `${QUADRANT_X},283 ${QUADRANT_X},${OUTPUT_Y} ${x},264`,
+      `${QUADRANT_X},285 ${QUADRANT_X},${OUTPUT_Y} ${x},${COMPUTER_Y}`,
       { junctions: [[QUADRANT_X, OUTPUT_Y]] }
     ),
   ];
 }
 
-function drawComputer(position: Position): ElementDefinition[] {
+function drawComputer(position: Position, index: number): ElementDefinition[] {
   const id = getComputerId(position);
-  const x = COMPUTER_X[position.id];
+  const x = AUTOPILOT_X + (index - 1) * COLUMN_SPACING;
   return [
     drawLine(
       [createPair(MCP, BASIC_MODES)],
-      `${COMPUTER_X.center},200 ${COMPUTER_X.center},${INPUT_Y} ${x},219`,
-      { junctions: [[COMPUTER_X.center, INPUT_Y]] }
+      `${AUTOPILOT_X},200 ${AUTOPILOT_X},${INPUT_Y} ${x},222`,
+      { junctions: [[AUTOPILOT_X, INPUT_Y]] }
     ),
     drawSymbol("computer", id, [x, COMPUTER_Y], {
       ...COMPUTER_SIZE,
       text: `AUTO\nFLT ${position.letter}`,
     }),
-    drawSymbol("marker", getPfcId(position), [x, HOST_Y], {
-      text: "PFC",
-      width: 28,
-    }),
+    drawLostSupply(getPfcId(position), "PFC", [x - HOST_OFFSET, HOST_Y], 26),
     drawLine(
       [createPair(id, AUTOPILOT)],
-      `168,${COMMAND_Y} 168,${OUTPUT_Y} ${x},264`,
-      { junctions: position.id === "right" ? [] : [[x, OUTPUT_Y]] }
+      `${AUTOPILOT_X},${COMMAND_Y} ${AUTOPILOT_X},${OUTPUT_Y} ${x},${COMPUTER_Y}`,
+      { junctions: [[AUTOPILOT_X, OUTPUT_Y]] }
     ),
   ];
 }
 
-const dataSupplies: ElementDefinition[] = [
-  drawArtwork("airframe", createPanelPath([158, 235], 68, 52, 6)),
-  drawLabel("DATA", [158, 218]),
-  drawSymbol("marker", VOTED_AIRSPEED, [158, 233], {
-    text: "AIRSPEED",
-    width: 58,
-  }),
-  drawSymbol("marker", INERTIAL_DATA, [141.5, 250], { text: "IRS", width: 25 }),
-  drawSymbol("marker", FLIGHT_MANAGEMENT, [172.5, 250], {
-    text: "FMC",
-    width: 29,
-  }),
+const lostData: ElementDefinition[] = [
+  drawLostSupply(VOTED_AIRSPEED, "AIRSPEED", [157, COMMAND_Y - 8], 58),
+  drawLostSupply(INERTIAL_DATA, "IRS", [140.5, COMMAND_Y + 8], 25),
+  drawLostSupply(FLIGHT_MANAGEMENT, "FMC", [171.5, COMMAND_Y + 8], 29),
 ];
 
-const AUTOPILOT_COMMANDS = [createPair(NORMAL_MODE, AUTOPILOT)];
+const NORMAL_MODE_LOST = { all: [NORMAL_MODE] };
 
-const commandPath: ElementDefinition[] = [
-  drawSymbol("unit", AUTOPILOT, [168, COMMAND_Y], {
+const autopilot: ElementDefinition[] = [
+  drawSymbol("unit", AUTOPILOT, [AUTOPILOT_X, COMMAND_Y], {
     text: "AUTOPILOT",
-    width: 72,
+    width: 84,
+    height: COMMAND_HEIGHT,
   }),
-  drawLine(AUTOPILOT_COMMANDS, `168,${COMMAND_Y} 279,${COMMAND_Y}`),
-  drawSymbol("unit", NORMAL_MODE, [241, COMMAND_Y], {
+  drawLine(
+    [createPair(NORMAL_MODE, AUTOPILOT)],
+    `${AUTOPILOT_X},${COMMAND_Y} 328,${COMMAND_Y}`,
+    { visibilityCondition: NORMAL_MODE_LOST }
+  ),
+  drawSymbol("marker", NORMAL_MODE, [328, COMMAND_Y], {
     text: "NORMAL\nMODE",
     width: 52,
+    height: 27,
+    visibilityCondition: NORMAL_MODE_LOST,
   }),
-  drawArtwork("airframe", createPanelPath([ACE_X, COMMAND_Y + 2], 76, 33, 6)),
-  drawLabel("ACEs", [ACE_X, 291]),
-  drawLabel("ELEV", [298, 305]),
-  drawSymbol("marker", LEFT_ELEVATOR, [323, 305], { text: "L" }),
-  drawSymbol("marker", RIGHT_ELEVATOR, [341, 305], { text: "R" }),
+  drawLabel("NO ELEVATORS", [290, 321], {
+    appearance: "failed",
+    visibilityCondition: { all: [LEFT_ELEVATOR, RIGHT_ELEVATOR] },
+  }),
 ];
 
 export const drawing: ElementDefinition[] = [
@@ -137,10 +130,11 @@ export const drawing: ElementDefinition[] = [
   ...SIDES.flatMap(drawThrustManagement),
   drawSymbol("unit", AUTOTHROTTLE, [QUADRANT_X, COMMAND_Y], {
     text: "AUTOTHROTTLE",
-    width: 105,
+    width: 106,
+    height: COMMAND_HEIGHT,
   }),
-  ...dataSupplies,
+  ...lostData,
   ...POSITIONS.flatMap(drawComputer),
-  ...commandPath,
+  ...autopilot,
   ...controlsDrawing,
 ];

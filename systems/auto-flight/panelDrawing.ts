@@ -1,4 +1,4 @@
-import { drawInstrumentBusMarker } from "@/systems/navigation/busMarkers";
+import { drawLostInstrumentBus } from "@/systems/navigation/busMarkers";
 import {
   createDiscPath,
   createPanelPath,
@@ -93,13 +93,13 @@ export const panelDrawing: ElementDefinition[] = [
     isContainer: true,
   }),
   ...drawSelector("MACH", ".850", 33, 40),
-  drawInstrumentBusMarker(LEFT, [21, BUTTON_Y]),
-  drawInstrumentBusMarker(RIGHT, [45, BUTTON_Y]),
   drawModeButton(LNAV_MODE, "LNAV", [82, 134]),
   drawModeButton(VNAV_MODE, "VNAV", [82, 160]),
   drawModeButton(FLCH_MODE, "FLCH", [82, BUTTON_Y]),
-  drawLabel("MCP", [147, 132], { componentId: MCP, fontSize: 13 }),
-  drawLabel("A/P", [147, 163]),
+  drawLabel("MCP", [147, 130], { componentId: MCP, fontSize: 13 }),
+  drawLostInstrumentBus(LEFT, [133, 147]),
+  drawLostInstrumentBus(RIGHT, [164, 147]),
+  drawLabel("A/P", [147, 164]),
   drawSymbol("switch", DISENGAGE_BAR, [147, 183], {
     text: "DISENGAGE",
     width: 74,

@@ -4,6 +4,7 @@ import {
   getSideIds as getElectricalIds,
 } from "@/systems/electrical/ids";
 import { matchEngineFireBurning } from "@/systems/fire-protection/conditions";
+import { drawSwitch } from "@/systems/fire-protection/drawingHelpers";
 import { getSideIds as getFireIds } from "@/systems/fire-protection/ids";
 import { getSideIds as getFuelIds } from "@/systems/fuel/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
@@ -29,9 +30,10 @@ const FUEL_VALVE_Y = 210;
 const METERING_Y = 246;
 const FILTER_Y = 283;
 const GEARBOX_Y = 323;
-const SPAR_VALVE_Y = 364;
+const SPAR_VALVE_Y = 363;
 const EEC_Y = 396;
-const SWITCH_Y = 434;
+const SWITCH_Y = 435;
+const ACCESSORY_SIZE = { width: 26, height: 26 };
 
 function drawReverserSupply(side: Side): ElementDefinition[] {
   const { reverser } = getSideIds(side);
@@ -55,14 +57,11 @@ function drawIgniter(
   return [
     drawSymbol("igniter", igniter, [x, 158]),
     drawLabel(`IGN ${igniterNumber}`, [x, 177], { componentId: igniter }),
-    drawSymbol(
-      "marker",
-      bus,
-      [x, 191],
-      bus === CAPTAIN_BUS
-        ? { text: "CAPT", width: 29 }
-        : { text: "F/O", width: 23 }
-    ),
+    drawSymbol("marker", bus, [x, 191], {
+      text: bus === CAPTAIN_BUS ? "CAPT" : "F/O",
+      width: 29,
+      visibilityCondition: { all: [bus] },
+    }),
   ];
 }
 
@@ -76,14 +75,17 @@ function drawFuelSystem(side: Side): ElementDefinition[] {
     createPair(ids.fuelValve, ids.engine),
   ];
   return [
-    drawSymbol("marker", manifold, [FUEL_X, EEC_Y], { text: side.letter }),
-    drawLabel("SUCTION", [153, 416], {
+    drawSymbol("marker", manifold, [FUEL_X, EEC_Y], {
+      text: "FEED",
+      width: 31,
+    }),
+    drawLabel("SUCTION", [FUEL_X, 412], {
       componentId: suctionFeed,
       visibilityCondition: { operatingIds: [suctionFeed] },
     }),
     drawLine(fuelFlow, "142,389 142,295"),
     drawSymbol("valve", ids.sparValve, [FUEL_X, SPAR_VALVE_Y]),
-    drawSymbol("pump", ids.fuelPump, [FUEL_X, GEARBOX_Y]),
+    drawSymbol("pump", ids.fuelPump, [FUEL_X, GEARBOX_Y], ACCESSORY_SIZE),
     drawSymbol("filter", ids.fuelFilter, [FUEL_X, FILTER_Y]),
     drawLine(fuelFlow, "142,271 142,140 106,140"),
     drawSymbol("unit", ids.fuelMeteringUnit, [FUEL_X, METERING_Y], {
@@ -101,8 +103,8 @@ function drawOilSystem(side: Side): ElementDefinition[] {
   const { engine, oilPump, oilFilter, oilCooler } = getSideIds(side);
   const oilFlow = [createPair(engine, oilPump)];
   return [
-    drawSymbol("pump", oilPump, [OIL_X, GEARBOX_Y]),
-    drawLabel("OIL\nPUMP", [OIL_X, 358], { componentId: oilPump }),
+    drawSymbol("pump", oilPump, [OIL_X, GEARBOX_Y], ACCESSORY_SIZE),
+    drawLabel("OIL\nPUMP", [OIL_X, 359], { componentId: oilPump }),
     drawLine(oilFlow, "22,323 22,295"),
     drawSymbol("filter", oilFilter, [OIL_X, FILTER_Y], {
       badgePoint: [13, 274],
@@ -126,25 +128,26 @@ function drawOilSystem(side: Side): ElementDefinition[] {
 function drawGearbox(side: Side): ElementDefinition[] {
   const { engine, gearbox, starter, pma } = getSideIds(side);
   return [
-    drawLine([createPair(engine, gearbox)], "82,220 82,303"),
-    drawSurface(gearbox, parsePoints("4,303 160,303 160,343 4,343"), {
+    drawLine([createPair(engine, gearbox)], "82,220 82,304"),
+    drawSurface(gearbox, parsePoints("4,304 160,304 160,342 4,342"), {
       isContainer: true,
+      badgePoint: [124, 304],
       pathData:
-        "M22,303 L142,303 C167,303 167,343 142,343 L22,343 C-3,343 -3,303 22,303 Z",
+        "M22,304 L142,304 C166,304 166,342 142,342 L22,342 C-2,342 -2,304 22,304 Z",
     }),
     drawLabel("GEAR\nBOX", [88, 288], {
       anchor: "start",
       componentId: gearbox,
     }),
-    drawSymbol("motor", starter, [62, GEARBOX_Y], { width: 30, height: 30 }),
-    drawLabel("START", [64, 352], { componentId: starter }),
+    drawSymbol("motor", starter, [62, GEARBOX_Y], ACCESSORY_SIZE),
+    drawLabel("START", [62, 353], { componentId: starter }),
     ...CHANNELS.filter((channel) => channel.side === side).map(
       ({ name, generator }) =>
         drawSymbol(
           "marker",
           generator,
-          [name === "L1" || name === "R2" ? 53 : 75, 366],
-          { text: name, width: 18 }
+          [name === "L1" || name === "R2" ? 52 : 73, 368],
+          { text: name, width: 18, visibilityCondition: { all: [generator] } }
         )
     ),
     drawSymbol("generator", pma, [102, GEARBOX_Y], {
@@ -159,50 +162,51 @@ function drawGearbox(side: Side): ElementDefinition[] {
 function drawEec(side: Side): ElementDefinition[] {
   const { eec, eecChannelA, eecChannelB, eecAlternate, pma } = getSideIds(side);
   const { ac115Bus } = getElectricalIds(side);
-  const size = { width: 33, height: 20 };
+  const channelSize = { width: 17, height: 18 };
   // Channel A stays left of channel B after mirroring.
-  const [channelAX, channelBX] = side === LEFT ? [65, 104] : [104, 65];
+  const [channelAX, channelBX] = side === LEFT ? [63, 106] : [106, 63];
   return [
-    drawLine([createPair(pma, eec)], "102,323 102,379"),
-    drawSymbol("unit", eec, [65, EEC_Y], {
-      width: 122,
-      height: 34,
+    drawLine([createPair(pma, eec)], "102,323 102,380"),
+    drawSymbol("unit", eec, [62, EEC_Y], {
+      width: 116,
+      height: 32,
       isContainer: true,
     }),
-    drawSymbol("event", eecAlternate, [26, EEC_Y], { ...size, text: "ALTN" }),
+    drawLabel("EEC", [84.5, EEC_Y], { componentId: eec }),
+    drawSymbol("event", eecAlternate, [27, EEC_Y], {
+      text: "ALTN",
+      width: 36,
+      height: 18,
+    }),
     drawSymbol("computer", eecChannelA, [channelAX, EEC_Y], {
-      ...size,
-      text: "EEC A",
+      ...channelSize,
+      text: "A",
     }),
     drawSymbol("computer", eecChannelB, [channelBX, EEC_Y], {
-      ...size,
-      text: "EEC B",
+      ...channelSize,
+      text: "B",
     }),
-    drawLine([createPair(ac115Bus, eec)], "22,434 22,413"),
-    drawSymbol("marker", ac115Bus, [22, SWITCH_Y], {
-      text: "115 V",
+    drawLine([createPair(ac115Bus, eec)], `20,${SWITCH_Y} 20,412`),
+    drawSymbol("marker", ac115Bus, [20, SWITCH_Y], {
+      text: `${side.letter} 115`,
       width: 32,
     }),
   ];
 }
 
 function drawSwitches(side: Side): ElementDefinition[] {
-  const { fuelControl } = getSideIds(side);
   return [
-    drawSymbol("switch", getFireIds(side).fireSwitch, [71, SWITCH_Y], {
+    drawSymbol("switch", getFireIds(side).fireSwitch, [68, SWITCH_Y], {
       text: "FIRE SW",
       width: 50,
     }),
-    drawSymbol("switch", fuelControl, [127, SWITCH_Y], {
-      text: "RUN",
-      width: 50,
-      visibilityCondition: { notFailedIds: [fuelControl] },
-    }),
-    drawSymbol("switch", fuelControl, [127, SWITCH_Y], {
-      text: "CUTOFF",
-      width: 50,
-      visibilityCondition: { failedIds: [fuelControl] },
-    }),
+    ...drawSwitch(
+      getSideIds(side).fuelControl,
+      [137, SWITCH_Y],
+      "FUEL RUN",
+      "FUEL CUTOFF",
+      { width: 74, height: 22 }
+    ),
   ];
 }
 
@@ -241,6 +245,4 @@ export const drawing: ElementDefinition[] = [
   drawLabel("FUEL\nFILTER", [CAPTION_X, FILTER_Y]),
   drawLabel("FUEL\nPUMP", [CAPTION_X, GEARBOX_Y]),
   drawLabel("SPAR\nVALVE", [CAPTION_X, SPAR_VALVE_Y]),
-  drawLabel("TANK\nPUMPS", [CAPTION_X, EEC_Y]),
-  drawLabel("FUEL\nCONTROL", [CAPTION_X, SWITCH_Y]),
 ];

@@ -59,12 +59,12 @@ const airframe: ElementDefinition[] = [
     tailY: 449,
     fuselageHalfWidth: 41,
     wing: {
-      leadingRoot: [140, 140],
-      leadingOutboard: [25, 216],
-      tip: [4, 264],
-      trailingOutboard: [24, 255],
-      trailingKink: [98, 239],
-      trailingRoot: [140, 238],
+      leadingRoot: [140, 134],
+      leadingOutboard: [16, 216],
+      tip: [3, 266],
+      trailingOutboard: [20, 261],
+      trailingKink: [98, 256],
+      trailingRoot: [140, 256],
     },
     tailplane: {
       leadingRoot: [156, 390],
@@ -98,16 +98,16 @@ function drawCompartment(
   title: string,
   { fire, detection }: Record<"fire" | "detection", ComponentId>,
   top: number,
-  height = 46
+  height = 50
 ): ElementDefinition[] {
   return [
     drawArtwork(
       "panel",
       createPanelPath({ left: 144, top, right: 216, bottom: top + height })
     ),
-    drawLabel(title, [180, top + 9], { componentId: fire }),
-    drawSymbol("fire", fire, [160, top + 29], { width: 19, height: 24 }),
-    drawSymbol("unit", detection, [196, top + 30], {
+    drawLabel(title, [180, top + 10], { componentId: fire }),
+    drawSymbol("fire", fire, [160, top + 32], { width: 19, height: 24 }),
+    drawSymbol("unit", detection, [196, top + 33], {
       text: "DET",
       width: 29,
       height: 20,
@@ -121,11 +121,11 @@ function drawCargoBottle(
   x: number
 ): ElementDefinition[] {
   return [
-    drawLabel(`CARGO\n${caption}`, [x, 13], { componentId: id }),
+    drawLabel(`CARGO\n${caption}`, [x, 12], { componentId: id }),
     drawSymbol("bottle", id, [x, 40], { width: 26, height: 26 }),
     ...drawPipe(
       { allOf: [CARGO_BOTTLES_FIRED], notFailedIds: [id] },
-      `226,62 ${x},56`
+      `231,61 ${x},56`
     ),
   ];
 }
@@ -140,28 +140,28 @@ function matchHoldDischarge({ id }: CargoHold): Condition {
 const cargoHolds: ElementDefinition[] = [
   ...drawCargoBottle(HIGH_RATE_BOTTLES, "RAPID", 267),
   ...drawCargoBottle(LOW_RATE_BOTTLES, "METERED", 323),
-  ...drawPipe(matchHoldDischarge(FORWARD_HOLD), "267,62 226,95 216,95", {
+  ...drawPipe(matchHoldDischarge(FORWARD_HOLD), "267,61 231,91 216,91", {
     junctions: [
-      [267, 62],
-      [226, 95],
+      [267, 61],
+      [231, 91],
     ],
   }),
-  ...drawCompartment("FWD CARGO", FORWARD_HOLD, 72),
-  ...drawPipe(matchHoldDischarge(AFT_HOLD), "267,62 226,337 216,337", {
+  ...drawCompartment("FWD CARGO", FORWARD_HOLD, 66),
+  ...drawPipe(matchHoldDischarge(AFT_HOLD), "267,61 231,340 216,340", {
     junctions: [
-      [267, 62],
-      [226, 95],
+      [267, 61],
+      [231, 91],
     ],
     gaps: BOTTLE_NUMBERS.map((bottleNumber) => [
-      226,
+      231,
       ENGINE_BOTTLE_LAYOUTS[bottleNumber].y,
     ]),
   }),
-  ...drawCompartment("AFT CARGO", AFT_HOLD, 314),
+  ...drawCompartment("AFT CARGO", AFT_HOLD, 315),
 ];
 
 const engineBottles: ElementDefinition[] = [
-  drawLabel("ENG BOTTLES", [180, 126]),
+  drawLabel("ENG BOTTLES", [180, 127]),
   ...BOTTLE_NUMBERS.map((bottleNumber) =>
     drawSymbol(
       "bottle",
@@ -170,7 +170,7 @@ const engineBottles: ElementDefinition[] = [
       { text: `${bottleNumber}`, width: 28, height: 28 }
     )
   ),
-  drawSymbol("marker", HOT_BATTERY_BUS, [180, 215], {
+  drawSymbol("marker", HOT_BATTERY_BUS, [180, 216], {
     text: "HOT BATT",
     width: 54,
   }),
@@ -180,10 +180,10 @@ const wheelWells: ElementDefinition[] = [
   ...drawCompartment(
     "WHEEL WELL",
     { fire: WHEEL_WELL_FIRE, detection: WHEEL_WELL_DETECTION },
-    231,
-    76
+    230,
+    79
   ),
-  drawOverheat(WHEEL_WELL_OVERHEAT, [180, 294]),
+  drawOverheat(WHEEL_WELL_OVERHEAT, [180, 296]),
 ];
 
 const cabinSmoke: ElementDefinition[] = [
@@ -197,27 +197,30 @@ const cabinSmoke: ElementDefinition[] = [
 ];
 
 const apuCompartment: ElementDefinition[] = [
-  drawSymbol("bottle", APU_BOTTLE, [180, 382], {
-    text: "APU\nBTL",
-    badgePoint: [196, 372],
+  drawSymbol("bottle", APU_BOTTLE, [180, 385], {
+    text: "BTL",
+    width: 28,
+    height: 28,
+    badgePoint: [193, 375],
   }),
   ...drawPipe(APU_AGENT_DELIVERED, "180,402 180,408"),
   drawSymbol("apu", APU, [180, 427], {
-    width: 36,
+    width: 64,
     height: 38,
     isContainer: true,
   }),
-  drawSymbol("fire", APU_FIRE, [180, 423], { width: 19, height: 24 }),
-  drawLoop(APU_LOOP_A, "A", [129, 427]),
-  drawLine([createPair(APU_LOOP_A, APU_DETECTION)], "162,427 129,427"),
-  drawLoop(APU_LOOP_B, "B", [231, 427]),
-  drawLine([createPair(APU_LOOP_B, APU_DETECTION)], "198,427 231,427"),
+  drawLabel("APU", [166, 424], { componentId: APU }),
+  drawSymbol("fire", APU_FIRE, [195, 423], { width: 17, height: 22 }),
+  drawLoop(APU_LOOP_A, "A", [118, 427]),
+  drawLine([createPair(APU_LOOP_A, APU_DETECTION)], "150,427 118,427"),
+  drawLoop(APU_LOOP_B, "B", [242, 427]),
+  drawLine([createPair(APU_LOOP_B, APU_DETECTION)], "210,427 242,427"),
   ...drawSwitch(
     APU_FIRE_SWITCH,
-    [315, 427],
+    [317, 427],
     "APU FIRE\nSWITCH",
     "APU SWITCH\nPULLED",
-    { width: 82, height: 32 }
+    { width: 78, height: 32 }
   ),
 ];
 

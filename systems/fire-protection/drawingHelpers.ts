@@ -4,7 +4,7 @@ import type { ComponentId } from "@/types/condition";
 import type { Bounds, Point } from "@/types/drawing";
 
 const CORNER_RADIUS = 8;
-const SWITCH_SIZE = { width: 110, height: 24 };
+const SWITCH_SIZE = { width: 104, height: 24 };
 
 /** Path data of a rounded rectangle, without arcs so that it can be mirrored. */
 export function createPanelPath({ left, top, right, bottom }: Bounds): string {
@@ -57,7 +57,7 @@ export function drawOverheat(
 ): ElementDefinition {
   return drawSymbol("event", id, center, {
     text: "OVHT",
-    width: 42,
-    height: 15,
+    width: 46,
+    height: 17,
   });
 }

@@ -27,65 +27,68 @@ import {
 } from "./ids";
 
 export const ENGINE_BOTTLE_LAYOUTS = {
-  1: { y: 148, nozzleX: 111, switchOffset: -29 },
-  2: { y: 185, nozzleX: 104, switchOffset: 29 },
+  1: { y: 151, nozzleX: 112, switchOffset: -27 },
+  2: { y: 187, nozzleX: 109, switchOffset: 27 },
 } as const;
 
-const FLAME_SIZE = { width: 26, height: 33 };
+const FLAME_SIZE = { width: 15, height: 20 };
 const VALVE_SIZE = { width: 14, height: 14 };
 
-/** The flame is solid while the fire burns, and a dashed outline once it is extinguished. */
+/** One tap target around a flame and its caption. It is dashed once the fire is extinguished. */
 function drawFire(
   side: Side,
   id: ComponentId,
   caption: string,
-  flameX: number,
-  captionX: number
+  [x, y]: Point
 ): ElementDefinition[] {
   const fireOut: Condition = {
     failedIds: [id],
     allOf: [matchEngineFireOut(side)],
   };
-  const flameCenter: Point = [flameX, 150];
-  const captionY = 175;
-  return [
-    drawSymbol("fire", id, flameCenter, {
-      ...FLAME_SIZE,
-      visibilityCondition: { not: fireOut },
-    }),
-    drawLabel(caption, [captionX, captionY], {
-      componentId: id,
-      visibilityCondition: { not: fireOut },
-    }),
-    drawSymbol("fire", id, flameCenter, {
-      ...FLAME_SIZE,
+  const variants = [
+    { text: caption, visibilityCondition: { not: fireOut } },
+    {
+      text: "FIRE OUT",
       appearance: "unavailable",
       visibilityCondition: fireOut,
+    },
+  ] as const;
+  return variants.flatMap(({ text, ...options }) => [
+    drawSymbol("event", id, [x, y], {
+      ...options,
+      width: 86,
+      height: 28,
+      isContainer: true,
+      badgePoint: [x + 42, y],
     }),
-    drawLabel("OUT", [flameX, captionY], {
-      appearance: "standby",
-      visibilityCondition: fireOut,
+    drawSymbol("fire", id, [x - 25.5, y], { ...options, ...FLAME_SIZE }),
+    drawLabel(text, [x - 14, y], {
+      ...options,
+      anchor: "start",
+      componentId: id,
     }),
-  ];
+  ]);
 }
 
 function drawNacelle(side: Side, x: number): ElementDefinition[] {
   const { fire, persistentFire, overheat, loopA, loopB, detection } =
     getSideIds(side);
+  const { engine } = getEngineIds(side);
   return [
-    drawLoop(loopA, "A", [x - 29, 83]),
-    drawLine([createPair(loopA, detection)], `${x - 29},83 ${x - 29},106`),
-    drawLoop(loopB, "B", [x + 29, 83]),
-    drawLine([createPair(loopB, detection)], `${x + 29},83 ${x + 29},106`),
-    drawSymbol("engine", getEngineIds(side).engine, [x, 157], {
-      width: 94,
-      height: 106,
+    drawLoop(loopA, "A", [x - 29, 80]),
+    drawLine([createPair(loopA, detection)], `${x - 29},80 ${x - 29},102`),
+    drawLoop(loopB, "B", [x + 29, 80]),
+    drawLine([createPair(loopB, detection)], `${x + 29},80 ${x + 29},102`),
+    drawSymbol("engine", engine, [x, 170], {
+      width: 104,
+      height: 140,
       isContainer: true,
-      badgePoint: [x + 42, 110],
+      badgePoint: [x + 46, 108],
     }),
+    drawLabel(`${side.letter} ENG`, [x, 222], { componentId: engine }),
     drawOverheat(overheat, [x, 116]),
-    ...drawFire(side, fire, "FIRE", x - 20, x - 25),
-    ...drawFire(side, persistentFire, "PERSISTS", x + 20, x + 14),
+    ...drawFire(side, fire, "FIRE", [x, 151]),
+    ...drawFire(side, persistentFire, "2-BOTTLE\nFIRE", [x, 187]),
   ];
 }
 
@@ -106,9 +109,9 @@ function drawControlPanel(side: Side, x: number): ElementDefinition[] {
     visibilityCondition: fireDetected,
   } as const;
   const outline = createPanelPath({
-    left: x - 61,
+    left: x - 57,
     top: 271,
-    right: x + 61,
+    right: x + 57,
     bottom: 395,
   });
   const titleCenter: Point = [x, 281];
@@ -134,7 +137,7 @@ function drawControlPanel(side: Side, x: number): ElementDefinition[] {
         drawStepArrow([switchX, 358]),
         drawSymbol("switch", id, [switchX, 376], {
           text: `DISCH ${bottleNumber}`,
-          width: 52,
+          width: 50,
           height: 24,
         }),
       ];
@@ -146,43 +149,35 @@ function drawShutoffValves(side: Side): ElementDefinition[] {
   const { engine, sparValve } = getEngineIds(side);
   const { shutoffValve, enginePump } = getHydraulicIds(side);
   return [
-    drawLine([createPair(sparValve, engine)], "37,226 37,185"),
-    drawSymbol("valve", sparValve, [37, 226], VALVE_SIZE),
-    drawLabel("FUEL", [48, 226], { anchor: "start", componentId: sparValve }),
-    drawLine([createPair(shutoffValve, enginePump)], "93,210 93,185"),
-    drawSymbol("valve", shutoffValve, [93, 210], VALVE_SIZE),
-    drawLabel("HYD", [104, 210], {
-      anchor: "start",
-      componentId: shutoffValve,
-    }),
+    drawLine([createPair(sparValve, engine)], "21,231 21,212"),
+    drawSymbol("valve", sparValve, [21, 231], VALVE_SIZE),
+    drawLabel("FUEL", [21, 247], { componentId: sparValve }),
+    drawLine([createPair(shutoffValve, enginePump)], "101,231 101,212"),
+    drawSymbol("valve", shutoffValve, [101, 231], VALVE_SIZE),
+    drawLabel("HYD", [101, 247], { componentId: shutoffValve }),
   ];
 }
 
 function drawBottlePipe(
   side: Side,
   bottleNumber: BottleNumber
-): ElementDefinition[] {
-  const id = getDischargeId(side, bottleNumber);
+): ElementDefinition {
   const { y, nozzleX } = ENGINE_BOTTLE_LAYOUTS[bottleNumber];
-  return [
-    drawLine(id, `165,${y} ${nozzleX},${y}`),
-    drawSymbol("checkValve", id, [122, y], {
-      direction: "left",
-      width: 8,
-      height: 8,
-    }),
-  ];
+  return drawLine(
+    getDischargeId(side, bottleNumber),
+    `165,${y} ${nozzleX},${y}`
+  );
 }
 
 /** The nacelle and panel are not mirrored, so that A, B and 1, 2 read left to right on both sides. */
 export function drawEngineSide(side: Side): ElementDefinition[] {
-  const centerX = side === LEFT ? 65 : 295;
+  const centerX = side === LEFT ? 61 : 299;
   return [
     ...drawNacelle(side, centerX),
     ...drawControlPanel(side, centerX),
     ...mirrorForSide(side, [
       ...drawShutoffValves(side),
-      ...BOTTLE_NUMBERS.flatMap((bottleNumber) =>
+      ...BOTTLE_NUMBERS.map((bottleNumber) =>
         drawBottlePipe(side, bottleNumber)
       ),
     ]),

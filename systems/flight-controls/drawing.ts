@@ -28,8 +28,8 @@ import { surfaceDrawing } from "./surfaceDrawing";
 const CABINET_Y = 31;
 const CABINET_SUPPLY_Y = 70;
 const MODE_X = 305;
-const MODE_Y = 323;
-const MODE_INPUT_Y = 353;
+const MODE_Y = 328;
+const MODE_INPUT_Y = 357;
 const SWITCH_Y = 386;
 
 function drawComputer(
@@ -104,7 +104,12 @@ function drawSideCabinet(side: Side): ElementDefinition[] {
   return mirrorForSide(side, [
     ...drawCabinet(side.id, 42, getPfcId(side)),
     ...drawNormalSupply(side.id, `electrical.pmg.${side.id}`, "PMG", 42),
-    ...drawFallbackSupply(side.id, `electrical.dc-bus.${side.id}`, "DC", 68),
+    ...drawFallbackSupply(
+      side.id,
+      `electrical.dc-bus.${side.id}`,
+      `${side.letter} DC`,
+      70
+    ),
     drawLine([createPair(battery, getCabinetId(side.id))], "22,97 22,56"),
     drawSymbol("battery", battery, [22, 97], {
       text: "BATT",
@@ -116,34 +121,34 @@ function drawSideCabinet(side: Side): ElementDefinition[] {
 
 const centerCabinets: ElementDefinition[] = [
   ...drawCabinet("c1", 123, getPfcId(CENTER)),
-  ...drawNormalSupply("c1", "electrical.pmg.center", "PMG", 123),
-  ...drawFallbackSupply("c1", "electrical.instrument-bus.captain", "DC", 151),
-  ...drawFallbackSupply("c1", HOT_BATTERY_BUS, "HOT", 151),
+  ...drawNormalSupply("c1", "electrical.pmg.center", "PMG", 102),
+  ...drawFallbackSupply("c1", "electrical.instrument-bus.captain", "CAPT", 142),
+  ...drawFallbackSupply("c1", HOT_BATTERY_BUS, "HOT BATT", 142),
   ...drawCabinet("c2", 237),
   ...drawNormalSupply(
     "c2",
     "electrical.instrument-bus.first-officer",
-    "DC",
-    237
+    "F/O",
+    258
   ),
-  ...drawFallbackSupply("c2", HOT_BATTERY_BUS, "HOT", 209),
+  ...drawFallbackSupply("c2", HOT_BATTERY_BUS, "HOT BATT", 218),
 ];
 
 const hydraulics: ElementDefinition[] = [
-  drawLabel("HYDRAULICS", [56, 297]),
+  drawLabel("HYDRAULICS", [56, 301]),
   ...POSITIONS.map(({ id, letter }, index) =>
     drawSymbol(
       "reservoir",
       `hydraulic.reservoir.${id}`,
-      [20 + 36 * index, 323],
+      [20 + 36 * index, 328],
       { text: letter, width: 30, height: 30 }
     )
   ),
   drawLine(
     [createPair("hydraulic.reservoir.center", "hydraulic.rat-pump")],
-    "56,323 56,353"
+    "56,328 56,357"
   ),
-  drawSymbol("marker", "hydraulic.rat-pump", [56, 353], {
+  drawSymbol("marker", "hydraulic.rat-pump", [56, 357], {
     text: "RAT PUMP",
     width: 58,
   }),
@@ -171,14 +176,14 @@ function drawModeInput(
       width: 30,
       visibilityCondition,
     }),
-    drawLine([createPair(id, NORMAL_MODE)], `${x},${MODE_INPUT_Y} ${x},338`, {
+    drawLine([createPair(id, NORMAL_MODE)], `${x},${MODE_INPUT_Y} ${x},343`, {
       visibilityCondition,
     }),
   ];
 }
 
 const modeAnnunciation: ElementDefinition[] = [
-  drawLabel("FLT CTRL MODE", [MODE_X, 297]),
+  drawLabel("FLT CTRL MODE", [MODE_X, 301]),
   drawMode(NORMAL_MODE, "NORMAL"),
   drawMode(SECONDARY_MODE, "SECONDARY"),
   drawMode(DIRECT_MODE, "DIRECT"),

@@ -19,7 +19,6 @@ import {
   STABILIZER_CHANNELS,
 } from "./allocation";
 import {
-  CABINET_LABELS,
   getAceId,
   getSpoilerId,
   getSurfaceId,
@@ -28,12 +27,12 @@ import {
 } from "./ids";
 
 const WING: Planform = {
-  leadingRoot: [168, 88],
-  leadingOutboard: [27, 196],
-  tip: [4, 245],
-  trailingOutboard: [14, 235],
-  trailingKink: [100, 208],
-  trailingRoot: [168, 206],
+  leadingRoot: [168, 84],
+  leadingOutboard: [31, 182],
+  tip: [4, 261],
+  trailingOutboard: [15, 251],
+  trailingKink: [98, 216],
+  trailingRoot: [168, 214],
 };
 
 const TAILPLANE: Planform = {
@@ -46,14 +45,18 @@ const TAILPLANE: Planform = {
 };
 
 const ACTUATOR_SPACING = 16;
-const ACE_LABEL_OFFSET = 13.5;
-const SPOILER_HALF_WIDTH = 7.5;
-const SPOILER_HALF_HEIGHT = 8.5;
+const SPOILER_HALF_WIDTH = 9;
+const SPOILER_HALF_HEIGHT = 9.5;
 const SPOILER_MARKER_OFFSET = 23;
+const SPOILER_ACE_OFFSET = 36;
+const CAPTION_OFFSET = 14;
+const CAPTION_ACE_OFFSET = 26;
 const POWER_MARKER_SIZE = { width: 11.5, height: 12 };
-const TAIL_MARKER_Y = 417;
+const TAIL_MARKER_Y = 416;
 
 interface SpoilerLayout {
+  /** How far the ACE flag lies aft of `center`, where the default would touch its neighbors. */
+  aceOffset?: number;
   center: Point;
   /** How far the outboard edge lies aft of `center`. */
   sweepOffset: number;
@@ -61,28 +64,28 @@ interface SpoilerLayout {
 
 /** Panels 1 to 7, from the left wing tip. */
 const SPOILER_LAYOUTS: readonly SpoilerLayout[] = [
-  { center: [48.7, 193], sweepOffset: 4.5 },
-  { center: [63.8, 184], sweepOffset: 4.5 },
-  { center: [78.9, 175], sweepOffset: 4.5 },
-  { center: [94, 166], sweepOffset: 4.5 },
-  { center: [128.8, 162], sweepOffset: 1.5 },
-  { center: [143.9, 159], sweepOffset: 1.5 },
-  { center: [159, 156], sweepOffset: 1.5 },
+  { center: [43, 189], sweepOffset: 6 },
+  { center: [61.1, 177], sweepOffset: 6 },
+  { center: [79.2, 165], sweepOffset: 6 },
+  { center: [97.3, 153], sweepOffset: 6 },
+  { center: [121.8, 146], sweepOffset: 1.5 },
+  { center: [139.9, 143], sweepOffset: 1.5, aceOffset: 49 },
+  { center: [158, 140], sweepOffset: 1.5 },
 ];
 
 /**
- * One column per actuator, centered on `x`: a line from `surfaceY`, the power marker
- * and the ACE. The columns keep their left to right order once mirrored for `side`.
+ * One column per actuator, centered on `x`: a line from `surfaceY` and the power
+ * marker. The columns keep their left to right order once mirrored for `side`.
  */
 function drawActuators(
   surfaceId: ComponentId,
   [x, surfaceY]: Point,
   markerY: number,
-  side: Side = LEFT
+  side: Side
 ): ElementDefinition[] {
   const actuators = listActuators(surfaceId);
   const spacing = side === LEFT ? ACTUATOR_SPACING : -ACTUATOR_SPACING;
-  return actuators.flatMap(({ power, aceKey }, index) => {
+  return actuators.flatMap(({ power }, index) => {
     const columnX = x + (index - (actuators.length - 1) / 2) * spacing;
     return [
       drawLine(
@@ -93,15 +96,47 @@ function drawActuators(
         text: power.letter,
         ...POWER_MARKER_SIZE,
       }),
-      drawLabel(CABINET_LABELS[aceKey], [columnX, markerY + ACE_LABEL_OFFSET], {
-        componentId: getAceId(aceKey),
-      }),
     ];
   });
 }
 
+/** Drawn only while an actuator of `surfaceId` is stopped and its ACE is lost. */
+function drawAceFlag(
+  surfaceId: ComponentId,
+  text: string,
+  point: Point
+): ElementDefinition {
+  return drawLabel(text, point, {
+    appearance: "failed",
+    visibilityCondition: {
+      anyOf: listActuators(surfaceId).map(({ aceKey, power }) => ({
+        all: [getAceId(aceKey)],
+        not: { supplyPairs: [createPair(power.id, surfaceId)] },
+      })),
+    },
+  });
+}
+
+function drawCaptionedActuators(
+  surfaceId: ComponentId,
+  caption: string,
+  surfacePoint: Point,
+  markerY: number,
+  side: Side = LEFT
+): ElementDefinition[] {
+  const [x] = surfacePoint;
+  return [
+    ...drawActuators(surfaceId, surfacePoint, markerY, side),
+    drawLabel(caption, [x, markerY + CAPTION_OFFSET], {
+      componentId: surfaceId,
+    }),
+    drawAceFlag(surfaceId, "ACE LOST", [x, markerY + CAPTION_ACE_OFFSET]),
+  ];
+}
+
 function drawSpoilers(side: Side): ElementDefinition[] {
-  return SPOILER_LAYOUTS.flatMap(({ center, sweepOffset }, index) => {
+  return SPOILER_LAYOUTS.flatMap((layout, index) => {
+    const { center, sweepOffset, aceOffset = SPOILER_ACE_OFFSET } = layout;
     const panelNumber = side === LEFT ? index + 1 : SPOILER_COUNT - index;
     const id = getSpoilerId(panelNumber);
     const [x, y] = center;
@@ -116,9 +151,10 @@ function drawSpoilers(side: Side): ElementDefinition[] {
     return [
       drawSurface(id, outline, {
         text: String(panelNumber),
-        badgePoint: [x, top - 3],
+        badgePoint: [x, top - 1],
       }),
       ...drawActuators(id, center, y + SPOILER_MARKER_OFFSET, side),
+      drawAceFlag(id, "ACE", [x, y + aceOffset]),
     ];
   });
 }
@@ -128,28 +164,30 @@ function drawSideSurfaces(side: Side): ElementDefinition[] {
   const flaperon = getSurfaceId("flaperon", side);
   const elevator = getSurfaceId("elevator", side);
   return mirrorForSide(side, [
-    drawLabel("SPOILERS", [140, 135]),
     ...drawSpoilers(side),
-    drawSurface(aileron, parsePoints("17,221 38,212 38,227.5 14,235"), {
-      badgePoint: [22, 217],
+    drawSurface(aileron, parsePoints("18,239 41,230 41,240 15,251"), {
+      badgePoint: [18, 237],
     }),
-    ...drawActuators(aileron, [27.5, 224], 246, side),
-    drawLabel("AILERON", [27.5, 273], { componentId: aileron }),
-    drawSurface(flaperon, parsePoints("103,190 121,188 121,207.5 103,208"), {
-      badgePoint: [112, 187],
+    ...drawCaptionedActuators(aileron, "AILERON", [29, 241], 261, side),
+    drawSurface(flaperon, parsePoints("98,201 122,200 122,215.5 98,216"), {
+      badgePoint: [110, 199],
     }),
-    ...drawActuators(flaperon, [112, 198], 223, side),
-    drawLabel("FLAPERON", [112, 250], { componentId: flaperon }),
+    ...drawCaptionedActuators(flaperon, "FLAPERON", [110, 208], 230, side),
     drawSurface(elevator, parsePoints("112,377 166,360 168,375 108,390"), {
       badgePoint: [109, 381],
     }),
-    ...drawActuators(elevator, [124, 380], TAIL_MARKER_Y, side),
-    drawLabel("ELEVATOR", [124, 443], { componentId: elevator }),
+    ...drawCaptionedActuators(
+      elevator,
+      "ELEVATOR",
+      [122, 380],
+      TAIL_MARKER_Y,
+      side
+    ),
   ]);
 }
 
 function drawStabilizerChannel(side: Side, index: number): ElementDefinition[] {
-  const { id, label, power } = STABILIZER_CHANNELS[index];
+  const { id, label, power, aceKeys } = STABILIZER_CHANNELS[index];
   return mirrorForSide(side, [
     drawSymbol("marker", power.id, [148, 286], {
       text: power.letter,
@@ -158,6 +196,11 @@ function drawStabilizerChannel(side: Side, index: number): ElementDefinition[] {
     drawLine([createPair(power.id, id)], "148,286 148,311"),
     drawSymbol("motor", id, [148, 311], { width: 22, height: 22 }),
     drawLabel(label, [133, 311], { anchor: "end", componentId: id }),
+    drawLabel("ACE", [136, 324], {
+      anchor: "end",
+      appearance: "failed",
+      visibilityCondition: { all: aceKeys.map(getAceId) },
+    }),
     drawLine([createPair(id, STABILIZER)], "148,311 148,350"),
   ]);
 }
@@ -169,10 +212,11 @@ export const surfaceDrawing: ElementDefinition[] = [
     fuselageHalfWidth: 13,
     wing: WING,
     tailplane: TAILPLANE,
-    nacelle: { center: [120, 108], width: 25, height: 38 },
+    nacelle: { center: [112, 108], width: 25, height: 38 },
   }),
   // The flight deck windows.
   drawArtwork("fill", "M172,26 Q180,14 188,26 L187,30 Q180,22 173,30 Z"),
+  drawLabel("SPOILERS", [180, 116]),
   ...SIDES.flatMap(drawSideSurfaces),
   ...SIDES.flatMap(drawStabilizerChannel),
   drawSurface(
@@ -187,8 +231,5 @@ export const surfaceDrawing: ElementDefinition[] = [
     pathData: "M180,365 C191,365 186,388 180,406 C174,388 169,365 180,365 Z",
     badgePoint: [180, 366],
   }),
-  ...drawActuators(RUDDER, [180, 392], TAIL_MARKER_Y),
-  drawLabel("POWER", [100, TAIL_MARKER_Y], { anchor: "end" }),
-  drawLabel("ACE", [100, TAIL_MARKER_Y + ACE_LABEL_OFFSET], { anchor: "end" }),
-  drawLabel("RUDDER", [180, 443], { componentId: RUDDER }),
+  ...drawCaptionedActuators(RUDDER, "RUDDER", [180, 392], TAIL_MARKER_Y),
 ];

@@ -10,7 +10,11 @@ import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
 import type { ComponentId, SupplyPair } from "@/types/condition";
 import type { Point } from "@/types/drawing";
-import { drawDcBusMarker, drawInstrumentBusMarker } from "./busMarkers";
+import {
+  drawLostDcBus,
+  drawLostInstrumentBus,
+  drawLostSupply,
+} from "./busMarkers";
 import { displayDrawing } from "./displayDrawing";
 import {
   ALTERNATE_NAVIGATION,
@@ -35,12 +39,19 @@ import {
   WEATHER_RADAR,
 } from "./ids";
 import { createPanelPath } from "./instrumentArtwork";
-import { OUTPUT_X, OUTPUT_Y, sensorDrawing } from "./sensorDrawing";
+import {
+  ANTENNA_SIZE,
+  OUTPUT_X,
+  OUTPUT_Y,
+  sensorDrawing,
+} from "./sensorDrawing";
 
 // Data flows upward: sensors, voted outputs, the two CCRs, then the displays.
 const NETWORK_Y = 174;
 const NETWORK_LEFT_X = 75;
 const NETWORK_RIGHT_X = 285;
+const RADIO_Y = 420;
+const RADIO_CAPTION_Y = 440;
 
 interface DataOutput {
   id: ComponentId;
@@ -56,7 +67,7 @@ const DATA_OUTPUTS: readonly DataOutput[] = [
     sourceIds: AOA_VANE_IDS,
     text: "AOA SPD",
     x: OUTPUT_X.backupAirspeed,
-    width: 56,
+    width: 66,
   },
   {
     id: VOTED_AIRSPEED,
@@ -77,7 +88,7 @@ const DATA_OUTPUTS: readonly DataOutput[] = [
     sourceIds: INERTIAL_UNIT_IDS,
     text: "IRS",
     x: OUTPUT_X.inertial,
-    width: 46,
+    width: 42,
   },
   {
     id: BACKUP_ALTITUDE,
@@ -112,6 +123,7 @@ function drawCcr(side: Side): ElementDefinition[] {
     drawSymbol("unit", ccr, [78, 144], {
       width: 146,
       height: 38,
+      badgePoint: [151, 125],
       isContainer: true,
     }),
     drawLine(displayPairs, "75,114 75,124"),
@@ -141,9 +153,9 @@ const computing: ElementDefinition[] = [
     ],
     "75,114 285,114"
   ),
-  drawLabel("L CCR", [33, 135], { componentId: LEFT_CCR }),
-  drawInstrumentBusMarker(LEFT, [21, 151]),
-  drawInstrumentBusMarker(RIGHT, [45, 151]),
+  drawLabel("L CCR", [33, 144], { componentId: LEFT_CCR }),
+  drawLostInstrumentBus(LEFT, [24, 115]),
+  drawLostInstrumentBus(RIGHT, [55, 115]),
   drawFmc(1, 81),
   drawFmc(2, 126),
   drawSymbol("display", ALTERNATE_NAVIGATION, [180, 144], {
@@ -152,9 +164,9 @@ const computing: ElementDefinition[] = [
     height: 28,
   }),
   drawFmc(3, 234),
-  drawLabel("R CCR", [319, 135], { componentId: RIGHT_CCR }),
-  drawDcBusMarker(LEFT, [303, 151]),
-  drawDcBusMarker(RIGHT, [335, 151]),
+  drawLabel("R CCR", [327, 144], { componentId: RIGHT_CCR }),
+  drawLostDcBus(LEFT, [305, 115]),
+  drawLostDcBus(RIGHT, [336, 115]),
   drawLine(
     DATA_OUTPUTS.flatMap(listOutputPairs),
     `${NETWORK_LEFT_X},${NETWORK_Y} ${NETWORK_RIGHT_X},${NETWORK_Y}`
@@ -165,28 +177,24 @@ const computing: ElementDefinition[] = [
 function drawRadios(side: Side): ElementDefinition[] {
   const { radioAltimeter, dme, surveillance, ac115Bus } = getSideIds(side);
   return mirrorForSide(side, [
-    drawSymbol("antenna", radioAltimeter, [19, 408], {
+    drawSymbol("antenna", radioAltimeter, [18, RADIO_Y], {
       direction: "down",
-      width: 22,
-      height: 22,
+      ...ANTENNA_SIZE,
     }),
-    drawLabel(`${side.letter} RA`, [19, 425.5], {
+    drawLabel(`${side.letter} RA`, [18, RADIO_CAPTION_Y], {
       componentId: radioAltimeter,
     }),
-    drawInstrumentBusMarker(side, [19, 439.5]),
-    drawSymbol("antenna", dme, [56, 408], { width: 22, height: 22 }),
-    drawLabel(`${side.letter} DME`, [56, 425.5], { componentId: dme }),
-    drawSymbol("marker", ac115Bus, [56, 439.5], {
-      text: `${side.letter} AC`,
-      width: 28,
+    drawSymbol("antenna", dme, [55, RADIO_Y], ANTENNA_SIZE),
+    drawLabel(`${side.letter} DME`, [55, RADIO_CAPTION_Y], {
+      componentId: dme,
     }),
-    drawLine([createPair(ac115Bus, surveillance)], "56,439.5 100,417"),
-    drawSymbol("computer", surveillance, [100, 417], {
+    drawSymbol("computer", surveillance, [100, RADIO_Y], {
       text: `${side.letter} ISS`,
       width: 36,
-      height: 21,
+      height: 19,
     }),
-    drawLine([createPair(surveillance, TCAS)], "100,417 129,417"),
+    drawLostSupply(ac115Bus, `${side.letter} 115`, [100, RADIO_CAPTION_Y], 33),
+    drawLine([createPair(surveillance, TCAS)], `100,${RADIO_Y} 129,${RADIO_Y}`),
   ]);
 }
 
@@ -203,9 +211,9 @@ export const drawing: ElementDefinition[] = [
   ...computing,
   ...sensorDrawing,
   ...SIDES.flatMap(drawRadios),
-  drawArtwork("airframe", createPanelPath([180, 422], 102, 48, 8)),
-  drawSurveillanceFunction(WEATHER_RADAR, "WXR", [156, 411]),
-  drawSurveillanceFunction(TCAS, "TCAS", [204, 411]),
-  drawSurveillanceFunction(GPWS, "GPWS", [156, 433]),
-  drawSurveillanceFunction(TRANSPONDER, "XPDR", [204, 433]),
+  drawArtwork("airframe", createPanelPath([180, RADIO_Y], 102, 48, 8)),
+  drawSurveillanceFunction(WEATHER_RADAR, "WXR", [156, RADIO_Y - 11]),
+  drawSurveillanceFunction(TCAS, "TCAS", [204, RADIO_Y - 11]),
+  drawSurveillanceFunction(GPWS, "GPWS", [156, RADIO_Y + 11]),
+  drawSurveillanceFunction(TRANSPONDER, "XPDR", [204, RADIO_Y + 11]),
 ];

@@ -20,7 +20,11 @@ import {
 import { createPair } from "@/systems/shared/sources";
 import type { ComponentId, SupplyPair } from "@/types/condition";
 import type { Point } from "@/types/drawing";
-import { drawDcBusMarker, drawInstrumentBusMarker } from "./busMarkers";
+import {
+  drawLostDcBus,
+  drawLostInstrumentBus,
+  drawLostSupply,
+} from "./busMarkers";
 import { drawStandbyDisplay } from "./displayDrawing";
 import {
   AHRU_IDS,
@@ -43,20 +47,21 @@ import {
 // Air data is on the left, in three columns. Inertial units are on the right, above the GPS that feeds them.
 export const OUTPUT_Y = 196;
 export const OUTPUT_X = {
-  backupAirspeed: 33,
-  airspeed: 107,
-  altitude: 181,
+  backupAirspeed: 38,
+  airspeed: 118,
+  altitude: 196,
   inertial: 264,
   backupAltitude: 327,
 } as const;
+export const ANTENNA_SIZE = { width: 22, height: 22 };
 
-const AIR_DATA_X = { left: 27, center: 81, right: 135 } as const;
-const TRUNK_OFFSET = 26;
+const AIR_DATA_X = { left: 28, center: 88, right: 148 } as const;
+const TRUNK_OFFSET = 30;
 const MANIFOLD_Y = 219;
 const UPPER_ROW_Y = 240;
 const LOWER_ROW_Y = 285;
 const GPS_JUNCTION_Y = 319;
-const BOTTOM_ROW_Y = 345;
+const BOTTOM_ROW_Y = 344;
 const INERTIAL_X = OUTPUT_X.inertial;
 
 // A vane trailing from its round base plate, relative to the center of the plate.
@@ -154,7 +159,7 @@ function drawAoaVane(side: Side): ElementDefinition[] {
 }
 
 const ALTITUDE_PAIRS = listPairs(STATIC_IDS, VOTED_ALTITUDE);
-const ISFD_ROUTE = `107,${LOWER_ROW_Y} 107,319 81,331`;
+const ISFD_ROUTE = `118,${LOWER_ROW_Y} 118,319 88,329`;
 const VANE_PAIRS = listPairs(AOA_VANE_IDS, BACKUP_AIRSPEED);
 
 const airData: ElementDefinition[] = [
@@ -162,11 +167,11 @@ const airData: ElementDefinition[] = [
   ...SIDES.flatMap(drawAoaVane),
   drawLine(
     VANE_PAIRS,
-    `53,${MANIFOLD_Y} ${OUTPUT_X.backupAirspeed},${OUTPUT_Y}`
+    `58,${MANIFOLD_Y} ${OUTPUT_X.backupAirspeed},${OUTPUT_Y}`
   ),
   drawLine(
     [...ALTITUDE_PAIRS, ...listVanePairs(RIGHT)],
-    `53,${MANIFOLD_Y} 161,${MANIFOLD_Y}`
+    `58,${MANIFOLD_Y} 178,${MANIFOLD_Y}`
   ),
   drawLine(
     listPairs(PITOT_IDS, VOTED_AIRSPEED),
@@ -174,13 +179,13 @@ const airData: ElementDefinition[] = [
   ),
   drawLine(
     ALTITUDE_PAIRS,
-    `161,${MANIFOLD_Y} ${OUTPUT_X.altitude},${OUTPUT_Y}`
+    `178,${MANIFOLD_Y} ${OUTPUT_X.altitude},${OUTPUT_Y}`
   ),
   drawLine(getStaticId(CENTER), ISFD_ROUTE, {
     visibilityCondition: { operatingIds: [ISFD] },
   }),
   drawLine(ISFD, ISFD_ROUTE, { visibilityCondition: { all: [ISFD] } }),
-  ...drawStandbyDisplay([81, 360]),
+  ...drawStandbyDisplay([88, 357]),
 ];
 
 /** The x that lies `distance` from the inertial trunk, toward `side`. */
@@ -207,9 +212,9 @@ function drawInertialUnits(side: Side): ElementDefinition[] {
   const x = getInertialX(side, 28);
   return [
     ...drawGyro(iru, `${side.letter} IRU`, [x, UPPER_ROW_Y]),
-    drawInstrumentBusMarker(side, [getInertialX(side, 57), UPPER_ROW_Y]),
+    drawLostInstrumentBus(side, [getInertialX(side, 63), UPPER_ROW_Y]),
     ...drawGyro(ahru, `${side.letter} AHRU`, [x, LOWER_ROW_Y]),
-    drawDcBusMarker(side, [getInertialX(side, 61), LOWER_ROW_Y]),
+    drawLostDcBus(side, [getInertialX(side, 63), LOWER_ROW_Y]),
   ];
 }
 
@@ -226,25 +231,25 @@ function drawReceiver(side: Side): ElementDefinition[] {
   const gpsX = getInertialX(side, 28);
   const ilsX = getInertialX(side, 67);
   return [
-    drawSymbol("unit", inr, [x, 358], {
-      width: 87,
-      height: 62,
+    drawSymbol("unit", inr, [x, 356.5], {
+      width: 85,
+      height: 57,
       isContainer: true,
     }),
-    drawLabel(`${side.letter} INR`, [x - 12, 379], { componentId: inr }),
-    drawSymbol(
-      "marker",
+    drawLabel(`${side.letter} INR`, [x, 377], { componentId: inr }),
+    drawLostSupply(
       `flight-control.cabinet.${cabinetKey}`,
-      [x + 16, 379],
-      { text: cabinetKey.toUpperCase(), width: 20 }
+      cabinetKey.toUpperCase(),
+      [x + 28, 383],
+      20
     ),
-    drawSymbol("antenna", gps, [gpsX, 344]),
-    drawLabel("GPS", [gpsX, 364], { componentId: gps }),
-    drawSymbol("antenna", ils, [ilsX, 344]),
-    drawLabel("ILS", [ilsX, 364], { componentId: ils }),
+    drawSymbol("antenna", gps, [gpsX, BOTTOM_ROW_Y], ANTENNA_SIZE),
+    drawLabel("GPS", [gpsX, 363], { componentId: gps }),
+    drawSymbol("antenna", ils, [ilsX, BOTTOM_ROW_Y], ANTENNA_SIZE),
+    drawLabel("ILS", [ilsX, 363], { componentId: ils }),
     drawLine(
       [createGpsPair(side)],
-      `${INERTIAL_X},${GPS_JUNCTION_Y} ${gpsX},344`,
+      `${INERTIAL_X},${GPS_JUNCTION_Y} ${gpsX},${BOTTOM_ROW_Y}`,
       { junctions: [[INERTIAL_X, GPS_JUNCTION_Y]] }
     ),
   ];

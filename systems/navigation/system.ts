@@ -15,9 +15,10 @@ export const navigation = defineSystem({
     "AIRSPEED, ALTITUDE": "The voted values that both pilots see",
     AOA: "Angle of attack vane",
     "AOA SPD": "Backup airspeed, from angle of attack",
-    "C1, C2": "The flight control cabinet that powers a receiver",
-    "CA, FO": "The captain’s and first officer’s instrument buses",
-    "CAPT, F/O": "The captain’s and first officer’s displays",
+    "C1, C2":
+      "The flight control cabinet that powers a receiver, shown when lost",
+    "CAPT, F/O":
+      "Captain, first officer. On a small tag: that pilot’s instrument bus, shown when lost",
     CCR: "Common computing resource",
     DME: "Distance measuring equipment",
     EICAS: "Engine indication and crew alerting system",
@@ -34,8 +35,9 @@ export const navigation = defineSystem({
       "Airspeed and altitude taken from the standby display",
     ISS: "Integrated surveillance system unit",
     "L, C, R": "Left, center, right",
-    "L AC, R AC": "The 115 Vac buses",
-    "L DC, R DC": "The 28 Vdc buses",
+    "L 115, R 115":
+      "The 115 Vac bus for that side’s DME and ISS, shown when lost",
+    "L DC, R DC": "The 28 Vdc buses, shown when lost",
     RA: "Radio altimeter",
     TCAS: "Traffic alert and collision avoidance system",
     TCP: "Tuning and control panel, for alternate navigation",

@@ -44,11 +44,11 @@ const GEAR_TOOTH_RADII = [20.5, 23.5, 23.5, 20.5];
 const DETENTS = ["UP", "1", "5", "10", "15", "17", "18", "20", "25", "30"];
 
 const ACE_MARKERS = [
-  { id: "flight-control.ace.left", text: "L" },
-  { id: "flight-control.ace.c1", text: "C1" },
-  { id: "flight-control.ace.c2", text: "C2" },
-  { id: "flight-control.ace.right", text: "R" },
-];
+  { id: "flight-control.ace.left", text: "ACE L", center: [158, 377] },
+  { id: "flight-control.ace.right", text: "ACE R", center: [202, 377] },
+  { id: "flight-control.ace.c1", text: "ACE C1", center: [158, 396] },
+  { id: "flight-control.ace.c2", text: "ACE C2", center: [202, 396] },
+] as const;
 
 function drawBackplate({
   left,
@@ -181,8 +181,9 @@ function drawProtection(
   });
 }
 
+/** UP is set apart, so that the handle there leaves the next detent in view. */
 function getDetentY(detent: string): number {
-  return 308 + DETENTS.indexOf(detent) * 11;
+  return detent === "UP" ? 302 : 308 + DETENTS.indexOf(detent) * 11;
 }
 
 function drawLeverHandle(
@@ -191,13 +192,16 @@ function drawLeverHandle(
 ): ElementDefinition[] {
   const y = getDetentY(detent);
   return [
-    drawSymbol("unit", LEVER, [55, y], {
+    drawSymbol("unit", LEVER, [63, y], {
       text: "LEVER",
-      width: 44,
-      height: 20,
+      width: 38,
+      height: 16,
       visibilityCondition,
     }),
-    drawLine(LEVER, `55,${y} 108,351 139,351`, { visibilityCondition }),
+    drawLine(LEVER, `35,${y} 108,351 139,351`, {
+      junctions: [[35, y]],
+      visibilityCondition,
+    }),
   ];
 }
 
@@ -214,16 +218,16 @@ const annunciations: ElementDefinition[] = [
 ];
 
 const leverQuadrant: ElementDefinition[] = [
-  drawBackplate({ left: 4, top: 290, right: 86, bottom: 446 }),
-  drawArtwork("airframe", "M52,304 L58,304 L58,409 Q55,413 52,409 Z"),
+  drawBackplate({ left: 4, top: 286, right: 86, bottom: 446 }),
+  drawArtwork("airframe", "M32,298 Q35,294 38,298 L38,410 Q35,414 32,410 Z"),
   drawArtwork(
     "stroke",
     DETENTS.map(getDetentY)
-      .map((y) => `M42,${y} L48,${y}`)
+      .map((y) => `M27,${y} L32,${y}`)
       .join(" ")
   ),
   ...DETENTS.map((detent) =>
-    drawLabel(detent, [26, getDetentY(detent)], { anchor: "end" })
+    drawLabel(detent, [23, getDetentY(detent)], { anchor: "end" })
   ),
   ...drawLeverHandle("UP", { not: FLAPS_SELECTED }),
   ...drawLeverHandle("20", FLAPS_SELECTED),
@@ -239,10 +243,13 @@ const electronics: ElementDefinition[] = [
     width: 82,
   }),
   drawLine([createPair(ELECTRONICS, LEVER_CONTROL)], "180,351 180,326"),
-  ...ACE_MARKERS.map(({ id, text }, index) =>
-    drawSymbol("marker", id, [148.5 + index * 21, 377], { text, width: 18 })
+  ...ACE_MARKERS.map(({ id, text, center }) =>
+    drawSymbol("marker", id, center, {
+      text,
+      width: 40,
+      visibilityCondition: { all: [id] },
+    })
   ),
-  drawLabel("ACE", [180, 392]),
 ];
 
 const alternatePanel: ElementDefinition[] = [

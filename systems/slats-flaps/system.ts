@@ -12,7 +12,7 @@ export const slatsFlaps = defineSystem({
   order: 6,
   glossary: {
     "ACE L, C1, C2, R":
-      "Actuator control electronics. C1 or R commands the hydraulic motors, L the slat electric motor and C2 the flap electric motor",
+      "Actuator control electronics, shown when lost. C1 or R commands the hydraulic motors, L the slat electric motor and C2 the flap electric motor",
     ALTN: "Alternate",
     ASYMMETRY: "Stops a drive whose panels move unevenly or without a command",
     AUTOGAP: "Extends the slats fully near the stall, in primary mode",

@@ -159,6 +159,26 @@ function drawPanels(
   ];
 }
 
+/** A caption that moves with the panels of `edge`. */
+function drawPanelCaption(
+  componentId: ComponentId,
+  edge: WingEdge,
+  text: string,
+  [x, y]: Point
+): ElementDefinition[] {
+  const panelsExtended = matchPanelsExtended(edge.drive);
+  return [
+    drawLabel(text, [x, y], {
+      componentId,
+      visibilityCondition: { not: panelsExtended },
+    }),
+    drawLabel(text, [x, y + edge.extensionOffset], {
+      componentId,
+      visibilityCondition: panelsExtended,
+    }),
+  ];
+}
+
 /** A drive shaft follows the sweep of the wing, so it is not a square line. */
 function drawShaft(
   { drive, getPoint, shaftOffset }: WingEdge,
@@ -197,8 +217,8 @@ function drawWing(side: Side): ElementDefinition[] {
     ...drawPanels(inboardFlap, TRAILING_EDGE, [[116, 151]]),
     drawShaft(LEADING_EDGE, outboardSlats, [154, 31.5]),
     drawShaft(TRAILING_EDGE, outboardFlap, [108, 76.5]),
-    drawLabel("SLATS", [34, 161], { componentId: outboardSlats }),
-    drawLabel("FLAPS", [66, 257], { componentId: outboardFlap }),
+    ...drawPanelCaption(outboardSlats, LEADING_EDGE, "SLATS", [44, 172]),
+    ...drawPanelCaption(outboardFlap, TRAILING_EDGE, "FLAPS", [78, 238]),
     drawArtwork("stroke", "M87,130 L110,130 L121,145"),
     drawLabel("KRUEGER", [61, 130], { componentId: kruegerFlap }),
   ]);
