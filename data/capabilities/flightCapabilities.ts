@@ -40,9 +40,19 @@ export const flightCapabilities: Capability[] = [
     defaultVerdict: { text: "Available", outcome: "kept" },
     rules: [
       {
+        condition: { failedIds: ["autoflight.disengage-bar"] },
+        text: "Disengaged",
+        outcome: "lost",
+      },
+      {
         condition: { all: ["autoflight.autopilot"] },
         text: "Lost",
         outcome: "lost",
+      },
+      {
+        condition: { all: ["navigation.ccr.left", "navigation.ccr.right"] },
+        text: "Basic modes",
+        outcome: "limited",
       },
     ],
   },

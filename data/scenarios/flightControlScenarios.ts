@@ -39,7 +39,7 @@ export const flightControlScenarios: Scenario[] = [
     description: "It fails, and both switches go to CUTOUT.",
     question:
       "The stabilizer has failed, and both STAB switches are at CUTOUT.",
-    prompt: "Which mode are you in, and can you still trim?",
+    prompt: "Which mode are you in, and what controls pitch?",
     failedIds: [
       "flight-control.stabilizer",
       "flight-control.stabilizer-cutout",

@@ -88,8 +88,7 @@ const engineFireSecondBottle = defineScenario({
   title: "Engine fire, second bottle",
   description: "One bottle is not enough.",
   question: "The left engine is still on fire after the first bottle.",
-  prompt:
-    "What has the fire switch cut off, and what is left to fight the fire?",
+  prompt: "What is left for this fire, and for the right engine?",
   failedIds: FIRST_BOTTLE,
   cardIds: ["fire-protection", "engines", "electrical", "hydraulics"],
   steps: [

@@ -39,7 +39,7 @@ export const hydraulicScenarios: Scenario[] = [
     title: "Left and right hydraulics",
     description: "Both side systems lose their fluid.",
     question: "The left and right hydraulic systems have lost their fluid.",
-    prompt: "What is lost, and does the RAT deploy?",
+    prompt: "Does the RAT deploy, and can you autoland?",
     failedIds: ["hydraulic.reservoir.left", "hydraulic.reservoir.right"],
     cardIds: ["hydraulics", "flight-controls", "engines", "auto-flight"],
   },

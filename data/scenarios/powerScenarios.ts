@@ -52,7 +52,7 @@ export const powerScenarios: Scenario[] = [
   {
     id: "buses-l1-and-r2",
     title: "Buses L1 and R2",
-    description: "Faults take out both outer main buses.",
+    description: "Faults take out a left and a right main bus.",
     question: "Main AC buses L1 and R2 both have a fault.",
     prompt: "What powers the instrument buses?",
     failedIds: ["electrical.ac-bus.l1", "electrical.ac-bus.r2"],
@@ -63,7 +63,7 @@ export const powerScenarios: Scenario[] = [
     title: "Right engine failure",
     description: "The right engine stops in cruise.",
     question: "The right engine has failed in cruise.",
-    prompt: "What stops with it, and what takes over?",
+    prompt: "What stops with it, and what do its igniters do?",
     failedIds: ["engine.right"],
     cardIds: ["engines", "electrical", "hydraulics", "ice-rain"],
   },
