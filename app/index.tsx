@@ -47,7 +47,7 @@ export default function GalleryRoute(): ReactNode {
           href="/quiz"
           iconName="school-outline"
           key="quiz"
-          subtitle="Eight to a round"
+          subtitle="Eight questions"
           title="Test yourself"
         />
       </Grid>

@@ -39,6 +39,7 @@ export function CardMenuRow({
     <ListRow
       detail={detail}
       icon={getOutcomeIcon(outcome)}
+      isCompact
       isSelected={isCurrent}
       onPress={() => switchToCard(card.id)}
       title={card.title}

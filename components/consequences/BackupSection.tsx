@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { ExpandableRows } from "@/components/ui/ExpandableRows";
 import { ListRow } from "@/components/ui/ListRow";
 import { ListSection } from "@/components/ui/ListSection";
 import { getStatusIcon } from "@/components/ui/statusIcons";
@@ -6,6 +7,9 @@ import { aircraft } from "@/data/aircraft";
 import { selectActiveBackups } from "@/simulation/consequences";
 import type { AircraftState } from "@/types/simulation";
 import { openPartInfo, type QuizParameter } from "@/utils/navigation";
+
+/** Few enough that "For landing" starts on the first screen. */
+const VISIBLE_BACKUP_COUNT = 3;
 
 export function BackupSection({
   state,
@@ -20,15 +24,18 @@ export function BackupSection({
       {backups.length === 0 && (
         <ListRow icon={getStatusIcon("standby")} text="No backup is running." />
       )}
-      {backups.map(({ id, name, takeoverText }) => (
-        <ListRow
-          detail={takeoverText}
-          icon={getStatusIcon("backup")}
-          key={id}
-          onPress={() => openPartInfo(id, quiz)}
-          title={name}
-        />
-      ))}
+      <ExpandableRows
+        leadingCount={VISIBLE_BACKUP_COUNT}
+        rows={backups.map(({ id, name, takeoverText }) => (
+          <ListRow
+            detail={takeoverText}
+            icon={getStatusIcon("backup")}
+            key={id}
+            onPress={() => openPartInfo(id, quiz)}
+            title={name}
+          />
+        ))}
+      />
     </ListSection>
   );
 }

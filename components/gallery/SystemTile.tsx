@@ -34,6 +34,7 @@ export function SystemTile({
     <Tile
       accessibilityLabel={labelParts.filter(Boolean).join(", ")}
       onPress={() => openRoute(getCardHref(card.id))}
+      style={styles.tile}
       testID="system-tile"
     >
       <Thumbnail card={card} state={state} style={styles.thumbnail} />
@@ -55,11 +56,18 @@ export function SystemTile({
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: "100%", aspectRatio: 1 },
+  tile: { padding: Spacing.xs },
+  thumbnail: {
+    width: "100%",
+    aspectRatio: 0.95,
+    padding: Spacing.sm,
+    borderRadius: Radius.panel - Spacing.xs,
+  },
   caption: {
     flexDirection: "row",
     alignItems: "center",
-    marginTop: Spacing.sm,
+    padding: Spacing.sm,
+    paddingBottom: Spacing.xs,
   },
   title: { flex: 1 },
   badge: {

@@ -24,14 +24,14 @@ function createSample(
 ): DrawingElement {
   return {
     id: `legend.${symbol}`,
-    ...drawSymbol(symbol, "legend", [0, 0], { width, height, text }),
+    ...drawSymbol(symbol, "legend", [15, 15], { width, height, text }),
   };
 }
 
 const PUMP = createSample("pump", 22, 22);
 const LINE: DrawingElement = {
   id: "legend.line",
-  ...drawLine("legend", "-12,0 12,0"),
+  ...drawLine("legend", "3,15 27,15"),
 };
 const STATUSES: readonly ComponentStatus[] = [
   "normal",
@@ -76,7 +76,7 @@ export function Legend(): ReactNode {
           {ENTRIES.map(({ label, ...sample }) => (
             <View key={label} style={styles.entry}>
               <View aria-hidden style={styles.sample}>
-                <Canvas viewBox="-15 -15 30 30">
+                <Canvas viewBox="0 0 30 30">
                   <SchematicElement {...sample} />
                   {renderPaths(listBadgePaths([sample]))}
                 </Canvas>

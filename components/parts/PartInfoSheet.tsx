@@ -3,6 +3,8 @@ import { OpenPointSection } from "@/components/consequences/OpenPointSection";
 import { AppText } from "@/components/ui/AppText";
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import { Deferred } from "@/components/ui/Deferred";
+import { ListRow } from "@/components/ui/ListRow";
+import { ListSection } from "@/components/ui/ListSection";
 import { Sheet } from "@/components/ui/Sheet";
 import { Colors } from "@/constants/colors";
 import { aircraft } from "@/data/aircraft";
@@ -67,9 +69,12 @@ export function PartInfoSheet({
           ({ componentId }) => componentId === id
         )}
       />
-      <AppText color={Colors.mutedText} variant="caption">
-        Source: {component.sourceCitation}
-      </AppText>
+      <ListSection title="Source">
+        <ListRow
+          icon={{ name: "book-outline", color: Colors.mutedText }}
+          text={component.sourceCitation}
+        />
+      </ListSection>
     </Sheet>
   );
 }

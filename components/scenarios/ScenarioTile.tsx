@@ -7,7 +7,7 @@ import { Chip, ChipRow } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Tile } from "@/components/ui/Tile";
 import { Colors } from "@/constants/colors";
-import { Spacing } from "@/constants/layout";
+import { Radius, Spacing } from "@/constants/layout";
 import { aircraft } from "@/data/aircraft";
 import { evaluateAircraft } from "@/simulation/evaluateAircraft";
 import { getCard } from "@/simulation/lookup";
@@ -15,8 +15,6 @@ import { applyScenario } from "@/store/aircraftStore";
 import type { Scenario } from "@/types/content";
 import { ignoreDoubleTap } from "@/utils/ignoreDoubleTap";
 import { getCardHref } from "@/utils/navigation";
-
-const VISIBLE_TAG_COUNT = 2;
 
 function startScenario(scenario: Scenario): void {
   ignoreDoubleTap(() => {
@@ -33,7 +31,7 @@ export function ScenarioTile({
   hasThumbnail: boolean;
 }): ReactNode {
   const { title, description, cardIds, primaryCardId, failedIds } = scenario;
-  const hiddenTagCount = cardIds.length - VISIBLE_TAG_COUNT;
+
   return (
     <Tile
       accessibilityHint="Replaces the current failures"
@@ -58,10 +56,9 @@ export function ScenarioTile({
           {description}
         </AppText>
         <ChipRow>
-          {cardIds.slice(0, VISIBLE_TAG_COUNT).map((cardId) => (
+          {cardIds.map((cardId) => (
             <Chip key={cardId} label={getCard(aircraft, cardId).shortTitle} />
           ))}
-          {hiddenTagCount > 0 && <Chip label={`+${hiddenTagCount}`} />}
         </ChipRow>
       </View>
       <Icon color={Colors.mutedText} name="chevron-forward" size={18} />
@@ -71,7 +68,14 @@ export function ScenarioTile({
 
 const styles = StyleSheet.create({
   tile: { flexDirection: "row", alignItems: "center", gap: Spacing.xs },
-  thumbnail: { width: 84, height: 105, marginRight: Spacing.sm },
+  thumbnail: {
+    width: 96,
+    height: 120,
+    margin: -Spacing.xs,
+    marginRight: Spacing.sm,
+    padding: Spacing.xs,
+    borderRadius: Radius.panel - Spacing.sm,
+  },
   texts: { flex: 1, gap: 2 },
   description: { marginBottom: 6 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Deferred } from "@/components/ui/Deferred";
+import { Colors } from "@/constants/colors";
 import type { SystemCard } from "@/types/content";
 import type { AircraftState } from "@/types/simulation";
 import { Schematic } from "./Schematic";
@@ -22,4 +23,6 @@ export function Thumbnail({ card, state, style }: ThumbnailProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ frame: { pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  frame: { pointerEvents: "none", backgroundColor: Colors.background },
+});

@@ -10,6 +10,8 @@ interface ListRowProps {
   accessory?: ReactNode;
   detail?: string;
   icon?: IconProps;
+  /** Puts `detail` at the end of the first line. */
+  isCompact?: boolean;
   isSelected?: boolean;
   onPress?: () => void;
   /** Regular text. It continues `title` on the same line. */
@@ -26,11 +28,12 @@ export function ListRow({
   onPress,
   accessory,
   isSelected,
+  isCompact,
 }: ListRowProps): ReactNode {
   const content = (
     <>
       {icon && <Icon size={18} {...icon} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isCompact && styles.compactTexts]}>
         <AppText>
           {title && (
             <AppText variant="bodyStrong">{text ? `${title} ` : title}</AppText>
@@ -84,6 +87,13 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: Colors.elevated },
   texts: { flex: 1 },
+  compactTexts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: Spacing.sm,
+  },
   accessory: {
     justifyContent: "center",
     maxWidth: "45%",

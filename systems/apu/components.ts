@@ -156,7 +156,6 @@ const fuelComponents: ComponentDefinition[] = [
     kind: "pump",
     sources: [LEFT_TANK, CAPTAIN_BUS],
     activationCondition: { allOf: [APU_RUN_DEMAND], all: [LEFT_MANIFOLD] },
-    takeoverText: "Started because the left fuel manifold has no pressure",
     sourceCitation: citeManual("12.20.2"),
   },
   {

@@ -122,7 +122,6 @@ const standbySources: ComponentDefinition[] = [
       "The 10 kVA generator on the ram air turbine. It feeds only the backup bus: enough for the captain’s instruments, never for the main buses.",
     kind: "generator",
     sources: [RAT],
-    takeoverText: "Turning with the RAT",
     statusLabels: GENERATOR_LABELS,
     sourceCitation: TRAINING_MATERIAL,
   },

@@ -138,7 +138,6 @@ const centerSystem: ComponentDefinition[] = [
       "The hydraulic pump on the ram air turbine. It draws center fluid and feeds only the center flight controls: not the flaps, gear or steering.",
     kind: "pump",
     sources: [RAT, CENTER_RESERVOIR],
-    takeoverText: "Turning with the RAT",
     statusLabels: PUMP_LABELS,
     sourceCitation: MANUAL,
   },
