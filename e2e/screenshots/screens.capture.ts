@@ -76,6 +76,7 @@ test("RAT only", async ({ app, page, saveScreenshot }) => {
   }
   await app.tapButton("Close");
   await app.tapButton("Back");
+  await app.tapButton("Back");
   await saveScreenshot("gallery.failures");
   await page.getByText("A training aid").scrollIntoViewIfNeeded();
   await saveScreenshot("gallery.footer");
