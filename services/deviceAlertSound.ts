@@ -25,9 +25,13 @@ export function createDeviceAlertSound(): AlertSound {
   function releasePlayer(): void {
     const releasedPlayer = player;
     player = undefined;
-    releasedPlayer?.pause();
-    releasedPlayer?.remove();
-    releasedPlayer?.release();
+    try {
+      releasedPlayer?.pause();
+      releasedPlayer?.remove();
+    } finally {
+      // A looping player that is not released could never be stopped.
+      releasedPlayer?.release();
+    }
   }
 
   function startPlayer(auralId: AuralId): void {
