@@ -48,7 +48,17 @@ const lossEffects: EffectDefinition[] = [
     relatedCardIds: ["electrical"],
   },
   {
-    trigger: { all: [APU], not: APU_RUN_DEMAND },
+    trigger: {
+      all: [APU],
+      allOf: [matchGeneratorsLost(1)],
+      not: APU_RUN_DEMAND,
+    },
+    text: "The APU cannot run, so it cannot make up for the lost generator power.",
+    outcome: "lost",
+    relatedCardIds: ["electrical"],
+  },
+  {
+    trigger: { all: [APU], none: ENGINE_GENERATOR_IDS, not: APU_RUN_DEMAND },
     text: "The APU is off in cruise, so no bus misses it. But it can no longer stand in for a lost generator.",
     outcome: "lost",
     relatedCardIds: ["electrical"],

@@ -1,5 +1,6 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { RUDDER } from "@/systems/flight-controls/ids";
+import { ALL_LEGS_EXTENDABLE } from "@/systems/landing-gear/conditions";
 import { matchOneRemaining } from "@/systems/navigation/conditions";
 import {
   CCR_IDS,
@@ -122,13 +123,24 @@ export const autolandEffects: EffectDefinition[] = [
     outcome: "limited",
   },
   {
-    trigger: { all: ["gear.steering"], allOf: [AUTOLAND_USABLE] },
+    trigger: {
+      all: ["gear.steering"],
+      allOf: [AUTOLAND_USABLE, ALL_LEGS_EXTENDABLE],
+    },
     text: "The automatic rollout uses nose wheel steering, so do not count on it to hold the centerline.",
     outcome: "limited",
     relatedCardIds: ["landing-gear"],
   },
   {
-    trigger: { allOf: [AUTOLAND_USABLE, ONE_ENGINE_LOST] },
+    trigger: { all: [LAND_3], allOf: [AUTOLAND_USABLE, ONE_ENGINE_LOST] },
+    text: "Autoland is approved on one engine.",
+    outcome: "kept",
+  },
+  {
+    trigger: {
+      operatingIds: [LAND_3],
+      allOf: [AUTOLAND_USABLE, ONE_ENGINE_LOST],
+    },
     text: "The autopilot stays engaged on one engine. Autoland is approved, though its status may be downgraded.",
     outcome: "kept",
   },

@@ -40,6 +40,7 @@ import {
   getThrustManagementId,
   LNAV_MODE,
   MCP,
+  SERVO_IDS,
 } from "./ids";
 
 const autopilotLossEffects: EffectDefinition[] = [
@@ -155,6 +156,7 @@ const modeEffects: EffectDefinition[] = [
 function defineThrustChannelEffects(side: Side): EffectDefinition[] {
   const servo = getServoId(side);
   const oppositeSide = getOppositeSide(side);
+  const oppositeEngine = `engine.${oppositeSide.id}`;
   return [
     {
       trigger: {
@@ -165,9 +167,14 @@ function defineThrustChannelEffects(side: Side): EffectDefinition[] {
       outcome: "limited",
     },
     {
+      trigger: { all: [servo, oppositeEngine], operatingIds: [AUTOTHROTTLE] },
+      text: `The autothrottle can move only the dead engine’s lever, so thrust on the ${side.id} engine is set by hand.`,
+      outcome: "lost",
+    },
+    {
       trigger: {
         all: [servo],
-        operatingIds: [AUTOTHROTTLE],
+        operatingIds: [AUTOTHROTTLE, oppositeEngine],
         not: matchEngineSecured(side),
       },
       text: `The ${side.id} thrust lever stays where it is put. The autothrottle moves only the ${oppositeSide.id} one, and the mode reads ${oppositeSide.letter} SPD.`,
@@ -204,7 +211,7 @@ const indicationEffects: EffectDefinition[] = [
   {
     trigger: {
       all: [FIRST_OFFICER_FLIGHT_DIRECTOR],
-      operatingIds: [CAPTAIN_FLIGHT_DIRECTOR, BASIC_MODES],
+      operatingIds: [CAPTAIN_FLIGHT_DIRECTOR, BASIC_MODES, MAIN_AC],
     },
     text: "Only the captain has a display to show the flight director.",
     outcome: "limited",
@@ -254,7 +261,7 @@ const retainedFunctionEffects: EffectDefinition[] = [
       operatingIds: [AUTOPILOT],
       allOf: [matchLostCount(COMPUTER_IDS, 1)],
     },
-    text: "The other two autoflight computers keep the autopilot engaged.",
+    text: "Two autoflight computers are left, and the autopilot needs only one.",
     outcome: "kept",
   },
   {
@@ -267,7 +274,7 @@ const retainedFunctionEffects: EffectDefinition[] = [
   },
   {
     trigger: {
-      operatingIds: [AUTOTHROTTLE],
+      operatingIds: [AUTOTHROTTLE, ...SERVO_IDS],
       allOf: [
         matchAnyLost(AUTOPILOT, ...HYDRAULIC_SYSTEM_IDS),
         matchAnyOperating(...FMC_IDS),

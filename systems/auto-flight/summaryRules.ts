@@ -34,7 +34,7 @@ const autopilotRules: SummaryRule[] = [
     condition: { all: COMPUTER_IDS, allOf: [matchAnyFailed(...COMPUTER_IDS)] },
     sentence:
       "No autoflight computer is left: no autopilot, flight directors or autoland.",
-    priority: Priority.severe + 11,
+    priority: Priority.major + 9,
   },
   {
     condition: { failedIds: [MCP] },
@@ -59,6 +59,16 @@ const autopilotRules: SummaryRule[] = [
       "The autopilot has dropped out. You hand fly, with flight directors and autothrottle.",
     priority: Priority.moderate + 42,
   },
+  {
+    condition: {
+      failedIds: [AUTOPILOT],
+      allOf: [matchOneRemaining(FLIGHT_DIRECTOR_IDS)],
+    },
+    sentence:
+      "The autopilot has dropped out, and one pilot has no flight director to hand fly by.",
+    priority: Priority.moderate + 42,
+  },
+
   {
     condition: { failedIds: [DISENGAGE_BAR] },
     sentence:

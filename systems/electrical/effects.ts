@@ -1,10 +1,18 @@
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
-import type { ComponentId } from "@/types/condition";
-import { BUS_SOURCE_IDS, CHANNELS, type Channel, L1, R1 } from "./channels";
+import type { ComponentId, Condition } from "@/types/condition";
+import {
+  BUS_SOURCE_IDS,
+  CHANNELS,
+  type Channel,
+  L1,
+  MAIN_BUS_IDS,
+  R1,
+} from "./channels";
 import { APU_FEEDS_BUSES, matchGeneratorsLost } from "./conditions";
 import {
+  APU_GENERATOR_IDS,
   getSideIds,
   LEFT_APU_GENERATOR,
   MAIN_AC,
@@ -21,15 +29,27 @@ const SOURCE_NAMES: Record<ComponentId, string> = {
   [RIGHT_APU_GENERATOR]: "The right APU generator",
 };
 
+const APU_GENERATORS_FEED_ALL_BUSES: Condition = {
+  operatingIds: [...APU_GENERATOR_IDS, ...MAIN_BUS_IDS],
+  allOf: [matchGeneratorsLost(4)],
+};
+
 function defineTransferEffects({
   name,
   generator,
   bus,
 }: Channel): EffectDefinition[] {
+  // R2 takes the left APU generator only when every other source is lost, and then the APU cannot start.
+  const excludedIds =
+    name === "R2" ? [generator, LEFT_APU_GENERATOR] : [generator];
   return BUS_SOURCE_IDS[name]
-    .filter((sourceId) => sourceId !== generator)
+    .filter((sourceId) => !excludedIds.includes(sourceId))
     .map((sourceId) => ({
-      trigger: { all: [generator], supplyPairs: [createPair(sourceId, bus)] },
+      trigger: {
+        all: [generator],
+        supplyPairs: [createPair(sourceId, bus)],
+        not: APU_GENERATORS_FEED_ALL_BUSES,
+      },
       text: `${SOURCE_NAMES[sourceId]} feeds bus ${name} in place of generator ${name}.`,
       outcome: "kept",
       severity: "backup",
@@ -38,7 +58,7 @@ function defineTransferEffects({
 
 function defineChannelEffects({
   name,
-  side,
+  engine,
   driveFault,
   bus,
   atru,
@@ -56,18 +76,9 @@ function defineChannelEffects({
       outcome: "lost",
       relatedCardIds: ["hydraulics", "air-systems"],
     },
+
     {
-      trigger: {
-        all: [`air.liquid-loop.${side.id}`],
-        notFailedIds: [atru],
-        operatingIds: [bus],
-      },
-      text: `ATRU ${name} may shut down without liquid cooling. Then ${lostMotors}.`,
-      outcome: "lost",
-      relatedCardIds: ["hydraulics", "air-systems"],
-    },
-    {
-      trigger: { failedIds: [driveFault] },
+      trigger: { failedIds: [driveFault], operatingIds: [engine] },
       text: `The crew disconnects the drive of generator ${name}. It cannot be reconnected in flight.`,
       outcome: "lost",
     },
@@ -77,13 +88,24 @@ function defineChannelEffects({
 const DC_BUS_LOSSES = {
   left: "the captain’s head-up display and loop B of the left engine’s fire detection",
   right:
-    "the first officer’s displays, the right computing cabinet and loop B of the right engine’s fire detection",
+    "the first officer’s main and head-up displays and loop B of the right engine’s fire detection",
 };
 
 function defineSideEffects(side: Side): EffectDefinition[] {
   const { apuGenerator, atu, ac115Bus, tru, dcBus } = getSideIds(side);
   const oppositeSide = getOppositeSide(side);
   return [
+    {
+      trigger: {
+        all: [`air.liquid-loop.${side.id}`],
+        anyOf: CHANNELS.filter((channel) => channel.side === side).map(
+          ({ atru, bus }) => ({ notFailedIds: [atru], operatingIds: [bus] })
+        ),
+      },
+      text: `Without liquid cooling the ${side.id} ATRUs may shut down, leaving that side with no ±270 Vdc for its large motors.`,
+      outcome: "lost",
+      relatedCardIds: ["hydraulics", "air-systems"],
+    },
     {
       trigger: { all: [atu], operatingIds: [ac115Bus] },
       text: `The ${oppositeSide.id} ATU feeds the ${side.id} 115 Vac bus through the tie.`,
@@ -98,7 +120,7 @@ function defineSideEffects(side: Side): EffectDefinition[] {
     },
     {
       trigger: { all: [ac115Bus], operatingIds: [MAIN_AC] },
-      text: `The ${side.id} 115 Vac bus is dead. EICAS has no line for the bus itself, only for the heaters that it fed.`,
+      text: `The ${side.id} 115 Vac bus is dead. EICAS has no line for the bus itself, only for some of its loads.`,
       outcome: "lost",
       relatedCardIds: ["ice-rain", "navigation"],
     },
@@ -128,6 +150,12 @@ const mainPowerEffects: EffectDefinition[] = [
     trigger: { all: [MAIN_AC] },
     text: "HF, SATCOM and the exterior lights are off too.",
     outcome: "lost",
+  },
+  {
+    trigger: APU_GENERATORS_FEED_ALL_BUSES,
+    text: "The left APU generator feeds buses L2 and R1, and the right one feeds L1 and R2.",
+    outcome: "kept",
+    severity: "backup",
   },
   {
     trigger: {

@@ -21,7 +21,11 @@ export const openPoints: OpenPointDefinition[] = [
   {
     kind: "not-specified",
     componentId: BUS_CONTROL_UNITS,
-    condition: { operatingIds: [MAIN_AC], allOf: [matchGeneratorsLost(2)] },
+    // With an engine lost, the fuel card shows the same point.
+    condition: {
+      operatingIds: [MAIN_AC, ...ENGINE_IDS],
+      allOf: [matchGeneratorsLost(2)],
+    },
     note: "Which fuel pumps are shed when generators are lost. This card keeps them running, but some may be shed.",
   },
   {
@@ -45,7 +49,7 @@ export const openPoints: OpenPointDefinition[] = [
   {
     kind: "not-confirmed",
     componentId: MAIN_AC,
-    condition: matchAnyFailed(...ENGINE_IDS),
+    condition: { ...matchAnyFailed(...ENGINE_IDS), operatingIds: [MAIN_AC] },
     note: "Whether ELEC GEN OFF shows for a failed engine, and whether its PMGs give power while it windmills. This card assumes neither.",
   },
   {

@@ -1,6 +1,8 @@
 import { ENGINE_IDS, INSTRUMENT_BUS_IDS } from "@/systems/shared/conditions";
 import { Priority } from "@/systems/shared/priorities";
+import { SIDES } from "@/systems/shared/sides";
 import { matchAnyLost } from "@/systems/shared/sources";
+import type { ComponentId, Condition } from "@/types/condition";
 import type { SummaryRule } from "@/types/content";
 import {
   CHANNELS,
@@ -20,18 +22,25 @@ import {
   RAT_FEEDS_INSTRUMENTS,
   RAT_POWER_ONLY,
 } from "./conditions";
-import { CAPTAIN_BUS, MAIN_AC } from "./ids";
+import { CAPTAIN_BUS, getSideIds, MAIN_AC } from "./ids";
 import { singleFailureRules } from "./singleFailureRules";
 
 const ENGINE_LOST = matchAnyLost(...ENGINE_IDS);
 
 const standbyPowerRules: SummaryRule[] = [
   {
+    condition: { all: [...ENGINE_IDS, MAIN_AC, CAPTAIN_BUS] },
+    sentence:
+      "Gliding with the main buses and the captain’s bus dead, and no main display.",
+    priority: Priority.catastrophic,
+  },
+  {
     condition: { all: [MAIN_AC, CAPTAIN_BUS] },
     sentence:
       "The main buses and the captain’s bus are all dead, so the main displays are dark.",
-    priority: Priority.catastrophic,
+    priority: Priority.emergency + 39,
   },
+
   {
     condition: { all: ENGINE_IDS, allOf: [BATTERY_POWER_ONLY] },
     sentence:
@@ -80,32 +89,79 @@ const standbyPowerRules: SummaryRule[] = [
   },
 ];
 
-const multipleBusRules: SummaryRule[] = [
-  ...CHANNELS.map(({ name, bus }) => ({
-    condition: {
-      operatingIds: [bus],
-      all: MAIN_BUS_IDS.filter((id) => id !== bus),
-    },
-    sentence: `Three main buses are dead with all their loads. Only bus ${name} is left.`,
-    priority: Priority.severe + 20,
-  })),
+/** Every pair of main buses, with its gravest loss. */
+const BUS_PAIRS = [
   {
-    condition: { all: [L2.bus, R2.bus] },
-    sentence:
-      "Buses L2 and R2 are dead: no stabilizer, electric spoilers or demand pumps.",
-    priority: Priority.major + 41,
-  },
-  {
-    condition: { all: [L1.bus, R1.bus], operatingIds: [MAIN_AC] },
-    sentence:
-      "Buses L1 and R1 are dead: no center hydraulics, and no way to move the flaps.",
+    channels: [L1, R1],
+    loss: "no center hydraulics, and no way to move the flaps",
     priority: Priority.severe + 55,
   },
   {
-    condition: { atLeast: { minimumCount: 2, ids: MAIN_BUS_IDS } },
-    sentence:
-      "Two main buses are dead with all their loads. The other two have power.",
+    channels: [L2, R2],
+    loss: "no stabilizer, electric spoilers or demand pumps",
+    priority: Priority.major + 41,
+  },
+  {
+    channels: [L1, L2],
+    loss: "no left pack or left cooling loop. Two buses remain",
     priority: Priority.moderate + 90,
+  },
+  {
+    channels: [R1, R2],
+    loss: "no right pack or right cooling loop. Two buses remain",
+    priority: Priority.moderate + 90,
+  },
+  {
+    channels: [L1, R2],
+    loss: "no left main fuel pump runs. Two buses remain",
+    priority: Priority.moderate + 90,
+  },
+  {
+    channels: [L2, R1],
+    loss: "no right main fuel pump runs. Two buses remain",
+    priority: Priority.moderate + 90,
+  },
+];
+
+function matchLastBus(bus: ComponentId): Condition {
+  return { operatingIds: [bus], all: MAIN_BUS_IDS.filter((id) => id !== bus) };
+}
+
+const multipleBusRules: SummaryRule[] = [
+  ...[L2, R2].map(({ name, bus }) => ({
+    condition: matchLastBus(bus),
+    sentence: `Only main bus ${name} is left: no center hydraulics, and no way to move the flaps.`,
+    priority: Priority.severe + 56,
+  })),
+  ...[L1, R1].map(({ name, bus }) => ({
+    condition: matchLastBus(bus),
+    sentence: `Only main bus ${name} is left: no stabilizer, electric spoilers or demand pumps.`,
+    priority: Priority.severe + 20,
+  })),
+  ...BUS_PAIRS.map(({ channels: [first, second], loss, priority }) => ({
+    condition: {
+      all: [first.bus, second.bus],
+      not: { atLeast: { minimumCount: 3, ids: MAIN_BUS_IDS } },
+    },
+    sentence: `Buses ${first.name} and ${second.name} are dead: ${loss}.`,
+    priority,
+  })),
+  {
+    condition: { all: SIDES.map((side) => getSideIds(side).dcBus) },
+    sentence:
+      "Both 28 Vdc buses are dead: no autothrottle, F/O displays or cargo fire warning.",
+    priority: Priority.major + 15,
+  },
+  {
+    condition: { all: SIDES.map((side) => getSideIds(side).ac115Bus) },
+    sentence:
+      "Both 115 Vac buses are dead: no TCAS, radar or windshield heat, and two pitots may ice.",
+    priority: Priority.moderate + 78,
+  },
+  {
+    condition: { failedIds: [L2.atru, R2.atru] },
+    sentence: "Without ATRUs L2 and R2, neither hydraulic demand pump can run.",
+    priority: Priority.minor + 51,
   },
 ];
 

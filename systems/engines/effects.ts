@@ -110,7 +110,10 @@ function defineRunningEffects(side: Side): EffectDefinition[] {
 export const effects: EffectDefinition[] = [
   ...engineOutEffects,
   {
-    trigger: { failedIds: listBothSideIds("fuelFilter") },
+    trigger: {
+      failedIds: listBothSideIds("fuelFilter"),
+      operatingIds: ENGINE_IDS,
+    },
     text: "Two clogged fuel filters point to contaminated fuel, which threatens both engines at once.",
     outcome: "limited",
     relatedCardIds: ["fuel"],

@@ -1,8 +1,9 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
-import { NORMAL_MODE } from "@/systems/flight-controls/ids";
+import { NORMAL_MODE, STABILIZER } from "@/systems/flight-controls/ids";
 import {
   BOTH_ENGINES_LOST,
   ENGINE_IDS,
+  HYDRAULIC_SYSTEM_IDS,
   matchFireSwitchPulled,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
@@ -16,7 +17,6 @@ import {
 } from "./conditions";
 import { getSideIds } from "./ids";
 
-const RUDDER = "flight-control.rudder";
 const ONE_ENGINE_LOST: Condition = { anyOf: SIDES.map(matchOnlyEngineLost) };
 
 function matchWindmillStartOnly(side: Side): Condition {
@@ -57,7 +57,10 @@ function defineCauseEffects(side: Side): EffectDefinition[] {
       outcome: "limited",
     },
     {
-      trigger: matchOnlyEngineLost(side),
+      trigger: {
+        ...matchOnlyEngineLost(side),
+        not: matchFireSwitchPulled(side),
+      },
       text: `Lost with the ${side.id} engine: its two generators, its hydraulic pump, its anti-ice and its reverser.`,
       outcome: "lost",
     },
@@ -144,12 +147,6 @@ const starterEffects: EffectDefinition[] = [
 
 const handlingEffects: EffectDefinition[] = [
   {
-    trigger: { ...ONE_ENGINE_LOST, operatingIds: [NORMAL_MODE, RUDDER] },
-    text: "In normal mode the flight controls counter the yaw from the running engine.",
-    outcome: "kept",
-    relatedCardIds: ["flight-controls"],
-  },
-  {
     trigger: { ...ONE_ENGINE_LOST, notOperatingIds: [NORMAL_MODE] },
     text: "Outside normal mode the pilot must counter the yaw from the running engine unaided.",
     outcome: "lost",
@@ -163,7 +160,9 @@ const handlingEffects: EffectDefinition[] = [
         "high-lift.flap-hydraulic-motor",
         "high-lift.flap-drive",
         "high-lift.slat-drive",
+        STABILIZER,
       ],
+      not: { atLeast: { minimumCount: 2, ids: HYDRAULIC_SYSTEM_IDS } },
     },
     text: "A single-engine landing uses flaps 20, or flaps 30 if performance permits.",
     outcome: "limited",

@@ -13,6 +13,7 @@ import type { ComponentId } from "@/types/condition";
 import type { SummaryRule } from "@/types/content";
 import { matchEecUnpowered } from "./conditions";
 import { getSideIds, listBothSideIds } from "./ids";
+import { secondFailureRules } from "./secondFailureRules";
 
 /** Restricts `rules` to states in which every id in `operatingIds` is operating. */
 function restrictToOperating(
@@ -88,7 +89,7 @@ function defineEngineOutCauseRules(side: Side): SummaryRule[] {
 function defineEngineOutCombinationRules(side: Side): SummaryRule[] {
   const { engine } = getSideIds(side);
   const oppositeSide = getOppositeSide(side);
-  const oppositeIds = getSideIds(oppositeSide);
+
   return [
     {
       condition: { all: [MAIN_AC], allOf: [matchEecUnpowered(side)] },
@@ -100,16 +101,7 @@ function defineEngineOutCombinationRules(side: Side): SummaryRule[] {
       sentence: `The ${side.id} engine is out and no main bus has power. The ${oppositeSide.id} engine runs on.`,
       priority: Priority.emergency + 31,
     },
-    {
-      condition: { all: [engine], failedIds: [oppositeIds.oilPump] },
-      sentence: `The ${side.id} engine is out, and the only running engine has low oil pressure.`,
-      priority: Priority.major + 91,
-    },
-    {
-      condition: { all: [engine], failedIds: [oppositeIds.surge] },
-      sentence: `The ${side.id} engine is out, and the only running engine is surging.`,
-      priority: Priority.major + 90,
-    },
+
     {
       condition: { all: [engine, APU], operatingIds: [MAIN_AC] },
       sentence: `With the ${side.id} engine and the APU out, all main power rests on the ${oppositeSide.id} engine.`,
@@ -235,6 +227,24 @@ const bothEnginesRunningRules: SummaryRule[] = [
     priority: Priority.moderate + 94,
   },
   {
+    condition: { failedIds: listBothSideIds("oilCooler") },
+    sentence:
+      "The oil is overheating in both engines. They still run and give thrust.",
+    priority: Priority.moderate + 93,
+  },
+  {
+    condition: { failedIds: listBothSideIds("oilFilter") },
+    sentence:
+      "Both oil filters are clogged, so unfiltered oil reaches the bearings of both engines.",
+    priority: Priority.minor + 76,
+  },
+  {
+    condition: { failedIds: listBothSideIds("starter") },
+    sentence:
+      "Both engines run on, but either one could relight only by windmilling.",
+    priority: Priority.minor + 11,
+  },
+  {
     condition: { failedIds: listBothSideIds("eecAlternate") },
     sentence:
       "Both EECs are in alternate mode: same thrust, but no overboost protection.",
@@ -272,6 +282,7 @@ function defineSideRules(side: Side): SummaryRule[] {
 
 export const summaryRules: SummaryRule[] = [
   ...bothEnginesOutRules,
+  ...secondFailureRules,
   ...SIDES.flatMap(defineSideRules),
   ...restrictToOperating(ENGINE_IDS, bothEnginesRunningRules),
 ];

@@ -1,9 +1,9 @@
-import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
 import { getSideIds as getEngineIds } from "@/systems/engines/ids";
 import { ENGINE_IDS } from "@/systems/shared/conditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import type { SummaryRule } from "@/types/content";
+import { compoundFireRules } from "./compoundFireRules";
 import {
   matchEngineFireBurning,
   matchEngineFireOut,
@@ -17,81 +17,8 @@ import {
   getEngineBottleId,
   getOtherBottleNumber,
   getSideIds,
-  listDischargeIds,
   listLoops,
 } from "./ids";
-
-const BOTH_ENGINES_BURNING = { allOf: SIDES.map(matchEngineFireBurning) };
-
-const dualFireRules: SummaryRule[] = [
-  {
-    condition: { ...BOTH_ENGINES_BURNING, all: ENGINE_IDS },
-    sentence:
-      "Both engines are on fire and neither is running, so the airplane is gliding.",
-    priority: Priority.emergency + 84,
-  },
-  {
-    condition: { ...BOTH_ENGINES_BURNING, operatingIds: ENGINE_BOTTLE_IDS },
-    sentence:
-      "Both engines are on fire, with only two bottles to share between them.",
-    priority: Priority.emergency + 59,
-  },
-  ...BOTTLE_NUMBERS.map((bottleNumber) => ({
-    condition: {
-      ...BOTH_ENGINES_BURNING,
-      ...matchLastEngineBottle(bottleNumber),
-    },
-    sentence: `Both engines are on fire. Bottle ${bottleNumber} is the last, and can go to only one of them.`,
-    priority: Priority.emergency + 59,
-  })),
-  {
-    condition: { ...BOTH_ENGINES_BURNING, all: ENGINE_BOTTLE_IDS },
-    sentence:
-      "Both engines are on fire, and the crew has no bottle left to fire into either.",
-    priority: Priority.emergency + 59,
-  },
-];
-
-/** A fire for which the drill is not started, cannot succeed or leaves no engine. */
-function defineCompoundFireRules(side: Side): SummaryRule[] {
-  const { persistentFire, detection, fireSwitch } = getSideIds(side);
-  const burning = matchEngineFireBurning(side);
-  return [
-    {
-      condition: { allOf: [burning], all: ENGINE_IDS },
-      sentence: `The ${side.id} engine is on fire and neither engine is running, so the airplane is gliding.`,
-      priority: Priority.emergency + 83,
-    },
-    {
-      condition: {
-        allOf: [burning],
-        all: [detection],
-        notFailedIds: [fireSwitch],
-      },
-      sentence: `The ${side.id} engine is on fire, but with both loops lost no warning tells the crew.`,
-      priority: Priority.emergency + 58,
-    },
-    {
-      condition: { allOf: [burning], all: [HOT_BATTERY_BUS] },
-      sentence: `The ${side.id} engine is on fire, and with the hot battery bus dead no bottle will fire.`,
-      priority: Priority.emergency + 57,
-    },
-    {
-      condition: { allOf: [burning], all: ENGINE_BOTTLE_IDS },
-      sentence: `The ${side.id} engine is on fire, and no bottle is left to fight it.`,
-      priority: Priority.emergency + 56,
-    },
-    ...BOTTLE_NUMBERS.map((bottleNumber) => ({
-      condition: {
-        failedIds: [persistentFire],
-        notFailedIds: listDischargeIds(side),
-        allOf: [matchLastEngineBottle(bottleNumber)],
-      },
-      sentence: `The ${side.id} engine fire will take two bottles, and only bottle ${bottleNumber} is left.`,
-      priority: Priority.emergency + 55,
-    })),
-  ];
-}
 
 /** The steps of the drill before a bottle is discharged, latest first. */
 function defineDrillRules(side: Side): SummaryRule[] {
@@ -204,7 +131,7 @@ function defineIsolatedEngineRules(side: Side): SummaryRule[] {
     },
     {
       condition: { failedIds: [fireSwitch] },
-      sentence: `The fire switch has stopped the ${side.id} engine: no fuel, hydraulic fluid or generators.`,
+      sentence: `The fire switch has cut off the ${side.id} engine: no fuel, hydraulic fluid or generators.`,
       priority: Priority.major + 60,
     },
   ];
@@ -250,9 +177,8 @@ function defineBottleRule(bottleNumber: BottleNumber): SummaryRule {
 }
 
 export const engineSummaryRules: SummaryRule[] = [
-  ...dualFireRules,
+  ...compoundFireRules,
   ...SIDES.flatMap((side) => [
-    ...defineCompoundFireRules(side),
     ...defineDrillRules(side),
     ...BOTTLE_NUMBERS.flatMap((bottleNumber) =>
       defineDischargeRules(side, bottleNumber)
@@ -260,6 +186,15 @@ export const engineSummaryRules: SummaryRule[] = [
     ...defineIsolatedEngineRules(side),
     ...defineDetectionRules(side),
   ]),
+  {
+    condition: {
+      failedIds: SIDES.map((side) => getSideIds(side).overheat),
+      operatingIds: ENGINE_IDS,
+    },
+    sentence:
+      "Both engines are overheating under their cowlings, though neither is on fire.",
+    priority: Priority.major + 47,
+  },
   {
     condition: { failedIds: ENGINE_BOTTLE_IDS },
     sentence:

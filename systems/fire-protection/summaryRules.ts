@@ -1,6 +1,11 @@
 import { RAT_POWER_ONLY } from "@/systems/electrical/conditions";
 import { CAPTAIN_BUS, HOT_BATTERY_BUS } from "@/systems/electrical/ids";
 import {
+  MAIN_LEGS_EXTENDABLE,
+  matchLegDown,
+} from "@/systems/landing-gear/conditions";
+import { MAIN_LEG_IDS } from "@/systems/landing-gear/ids";
+import {
   APU_FIRE_DETECTED,
   ENGINE_IDS,
   matchHoldArmed,
@@ -54,7 +59,7 @@ const apuRules: SummaryRule[] = [
     condition: APU_AGENT_DELIVERED,
     sentence:
       "The APU is on fire and cannot run. Its bottle fires by itself after 15 seconds.",
-    priority: Priority.emergency + 40,
+    priority: Priority.emergency + 15,
   },
   {
     condition: { all: [APU_DETECTION] },
@@ -178,6 +183,21 @@ const wheelWellRules: SummaryRule[] = [
     priority: Priority.emergency + 47,
   },
   {
+    condition: { failedIds: [WHEEL_WELL_FIRE], not: MAIN_LEGS_EXTENDABLE },
+    sentence:
+      "A main wheel well is on fire. It has no bottle, and a main gear cannot be lowered.",
+    priority: Priority.emergency + 42,
+  },
+  {
+    condition: {
+      failedIds: [WHEEL_WELL_FIRE],
+      allOf: MAIN_LEG_IDS.map(matchLegDown),
+    },
+    sentence:
+      "A main wheel well is on fire. The gear is down, and only the airstream can fight it.",
+    priority: Priority.emergency + 42,
+  },
+  {
     condition: { failedIds: [WHEEL_WELL_FIRE] },
     sentence:
       "A main wheel well is on fire. It has no bottle: only lowering the gear can help.",
@@ -210,6 +230,13 @@ const wheelWellRules: SummaryRule[] = [
 ];
 
 const cabinRules: SummaryRule[] = [
+  {
+    condition: { failedIds: CREW_RESTS.map(({ smoke }) => smoke) },
+    sentence:
+      "There is smoke in both crew rests, and neither has a built-in extinguisher.",
+    priority: Priority.major + 3,
+  },
+
   ...CREW_RESTS.map(({ doorNumber, smoke }) => ({
     condition: { failedIds: [smoke] },
     sentence: `There is smoke in the door ${doorNumber} crew rest, which has no built-in extinguisher.`,

@@ -73,7 +73,7 @@ const modeEffects: EffectDefinition[] = [
   },
   {
     trigger: REVERTED_MODE,
-    text: "Stall, overspeed, bank angle and tail strike protection are gone, along with the autopilot, gust suppression and asymmetry compensation.",
+    text: "Stall, overspeed, bank angle and tail strike protection are gone, along with gust suppression and asymmetry compensation.",
     outcome: "lost",
   },
   {
@@ -95,7 +95,11 @@ const landingEffects: EffectDefinition[] = [
   {
     trigger: {
       anyOf: [{ operatingIds: [SECONDARY_MODE] }, { all: [STABILIZER] }],
-      operatingIds: ["high-lift.flap-drive"],
+      operatingIds: [
+        "high-lift.flap-hydraulic-motor",
+        "high-lift.flap-drive",
+        "high-lift.slat-drive",
+      ],
       not: PRIMARY_SURFACES_LOST,
     },
     text: "Expect a flaps 20 landing, faster and longer than usual.",
@@ -136,7 +140,7 @@ function definePfcEffects(position: Position): EffectDefinition[] {
         operatingIds: [NORMAL_MODE],
         allOf: [matchOnlyLost(PFC_IDS, pfc)],
       },
-      text: `Two PFCs carry on in normal mode. Losing the ${position.id} one stops no surface and has no alert of its own.`,
+      text: `Two PFCs hold normal mode without the ${position.id} one. By itself, a lost PFC stops no surface and has no alert of its own.`,
       outcome: "kept",
     },
   ];
@@ -227,6 +231,7 @@ const retainedControlEffects: EffectDefinition[] = [
     },
     text: "Normal mode’s asymmetry compensation counters most of the yaw from the dead engine.",
     outcome: "kept",
+    relatedCardIds: ["engines"],
   },
 ];
 

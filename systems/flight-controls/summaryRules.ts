@@ -148,6 +148,15 @@ const doubleAceRules: SummaryRule[] = [
       "Two ACEs are out with their spoilers. The other two still move every main surface.",
     priority: Priority.major + 35,
   },
+  {
+    condition: {
+      atLeast: { minimumCount: 2, ids: ACE_IDS },
+      not: { operatingIds: PRIMARY_SURFACE_IDS },
+    },
+    sentence:
+      "Two ACEs are out with their spoilers, and a main control surface has stopped too.",
+    priority: Priority.major + 32,
+  },
 ];
 
 function defineCabinetRules(cabinetKey: CabinetKey): SummaryRule[] {

@@ -235,34 +235,52 @@ const stabilizerEffects: EffectDefinition[] = [
   ),
 ];
 
-function defineSpoilerSupplyEffect({
-  id,
-  name,
-}: {
+interface SpoilerSupply {
   id: ComponentId;
   name: string;
-}): EffectDefinition {
-  const panelNumbers = listSpoilerNumbers(
-    ({ power, aceKey }) => power.id === id || getAceId(aceKey) === id
-  );
-  const supersedingConditions = ELECTRIC_SOURCE_IDS.includes(id)
-    ? [MOST_SPOILERS_LOST, { all: ELECTRIC_SOURCE_IDS }]
-    : [MOST_SPOILERS_LOST];
-  return {
-    trigger: { all: [id], not: { anyOf: supersedingConditions } },
-    text: `Without ${name}, spoilers ${formatPanelNumbers(panelNumbers)} no longer rise for roll or as a speedbrake.`,
-    outcome: "lost",
-  };
+  panelNumbers: number[];
 }
 
-const SPOILER_SUPPLIES = [
+const SPOILER_SUPPLIES: SpoilerSupply[] = [
   ...HYDRAULIC_SOURCES,
   ...STABILIZER_CHANNELS.map(({ power }) => power),
   ...CABINET_KEYS.map((cabinetKey) => ({
     id: getAceId(cabinetKey),
     name: `ACE ${CABINET_LABELS[cabinetKey]}`,
   })),
-];
+].map(({ id, name }) => ({
+  id,
+  name,
+  panelNumbers: listSpoilerNumbers(
+    ({ power, aceKey }) => power.id === id || getAceId(aceKey) === id
+  ),
+}));
+
+/** Withdrawn while the sentence of an earlier supply names all of `panelNumbers`. */
+function defineSpoilerSupplyEffect(
+  { id, name, panelNumbers }: SpoilerSupply,
+  index: number
+): EffectDefinition {
+  const coveringIds = SPOILER_SUPPLIES.slice(0, index)
+    .filter((supply) =>
+      panelNumbers.every((panelNumber) =>
+        supply.panelNumbers.includes(panelNumber)
+      )
+    )
+    .map((supply) => supply.id);
+  const supersedingConditions = ELECTRIC_SOURCE_IDS.includes(id)
+    ? [MOST_SPOILERS_LOST, { all: ELECTRIC_SOURCE_IDS }]
+    : [MOST_SPOILERS_LOST];
+  return {
+    trigger: {
+      all: [id],
+      none: coveringIds,
+      not: { anyOf: supersedingConditions },
+    },
+    text: `Without ${name}, spoilers ${formatPanelNumbers(panelNumbers)} no longer rise for roll or as a speedbrake.`,
+    outcome: "lost",
+  };
+}
 
 const spoilerEffects: EffectDefinition[] = [
   {

@@ -1,4 +1,5 @@
 import {
+  ENGINE_IDS,
   HYDRAULIC_SYSTEM_IDS,
   matchWithMainPower,
 } from "@/systems/shared/conditions";
@@ -43,7 +44,7 @@ const quantityEffects: EffectDefinition[] = [
 ];
 
 function defineLeakEffects(side: Side): EffectDefinition[] {
-  const { engine, sparValve } = getSideIds(side);
+  const { sparValve } = getSideIds(side);
   const leakCondition = matchSingleLeak(side);
   return [
     {
@@ -52,7 +53,7 @@ function defineLeakEffects(side: Side): EffectDefinition[] {
       outcome: "lost",
     },
     {
-      trigger: { ...leakCondition, operatingIds: [engine] },
+      trigger: { ...leakCondition, operatingIds: ENGINE_IDS },
       text: `A confirmed leak costs the ${side.id} engine: shutting it down tells an engine leak from a tank leak.`,
       outcome: "limited",
     },
@@ -88,6 +89,7 @@ const transferEffects: EffectDefinition[] = [
       ...ANY_MAIN_PUMP_OPERATING,
       failedIds: [BALANCE_SYSTEM],
       none: [CROSSFEED_VALVE],
+      notFailedIds: LEAK_IDS,
     },
     text: "Fuel cannot be moved between the main tanks. Balancing now means burning from the heavy tank, with the crossfeed open and the light tank’s pumps off.",
     outcome: "limited",

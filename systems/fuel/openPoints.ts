@@ -6,6 +6,7 @@ import {
 } from "@/systems/electrical/ids";
 import {
   ENGINE_GENERATOR_IDS,
+  ENGINE_IDS,
   INSTRUMENT_BUS_IDS,
   matchEngineSecured,
   matchWithMainPower,
@@ -84,7 +85,7 @@ export const openPoints: OpenPointDefinition[] = [
     componentId: CENTER_TANK,
     condition: {
       atLeast: { minimumCount: 2, ids: ENGINE_GENERATOR_IDS },
-      not: ALL_PUMPS_LOST,
+      not: { anyOf: [ALL_PUMPS_LOST, { operatingIds: ENGINE_IDS }] },
     },
     note: "Which fuel pumps are shed for which generator loss. This card keeps each one running while it has power.",
   },

@@ -1,3 +1,4 @@
+import { matchOneRemaining } from "@/systems/navigation/conditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import { matchAnyFailed, matchAnyOperating } from "@/systems/shared/sources";
@@ -124,7 +125,7 @@ function defineMainPumpRule({ id, side, partner }: MainPump): SummaryRule {
   return {
     condition: { failedIds: [id], operatingIds: [partner.id] },
     sentence: `The ${side.id} main tank is down to its ${partner.position} pump, which is enough at any thrust.`,
-    priority: Priority.redundancy + 45,
+    priority: Priority.redundancy + 57,
   };
 }
 
@@ -178,6 +179,16 @@ const multiplePumpRules: SummaryRule[] = [
     sentence:
       "The main tanks feed the engines. Center fuel reaches them only by scavenge.",
     priority: Priority.minor + 40,
+  },
+  {
+    condition: {
+      allOf: SIDES.map((side) =>
+        matchOneRemaining(listMainPumps(side).map(({ id }) => id))
+      ),
+    },
+    sentence:
+      "Each main tank is down to one pump, which is enough at any thrust.",
+    priority: Priority.redundancy + 58,
   },
 ];
 
@@ -251,7 +262,7 @@ const jettisonRules: SummaryRule[] = [
       failedIds: [getSideIds(side).jettisonNozzle],
     },
     sentence: `Fuel can still be dumped, but only through the ${getOppositeSide(side).id} wing’s nozzle.`,
-    priority: Priority.redundancy + 35,
+    priority: Priority.redundancy + 57,
   })),
 ];
 

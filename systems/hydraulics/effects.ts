@@ -8,6 +8,7 @@ import {
   type Side,
 } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
+import type { Condition } from "@/types/condition";
 import { matchOnlySystemsLost } from "./conditions";
 import {
   C1_PUMP,
@@ -21,18 +22,40 @@ import {
   RAT_PUMP,
 } from "./ids";
 
+const RESERVOIR_IDS = POSITIONS.map(({ id }) => `hydraulic.reservoir.${id}`);
+const ALL_FLUID_LOST: Condition = { failedIds: RESERVOIR_IDS };
+const ALL_PUMPS_LOST: Condition = {
+  all: HYDRAULIC_SYSTEM_IDS,
+  none: RESERVOIR_IDS,
+};
+
+const tripleLossEffects: EffectDefinition[] = [
+  {
+    trigger: ALL_FLUID_LOST,
+    text: "All three systems have lost their fluid, so no pump can pressurize them. HYD QTY LOW comes first, while each is still draining.",
+    outcome: "lost",
+    relatedCardIds: ["flight-controls"],
+  },
+  {
+    trigger: ALL_PUMPS_LOST,
+    text: "All three systems still have their fluid, but no engine pump or electric pump gives pressure.",
+    outcome: "lost",
+    relatedCardIds: ["flight-controls"],
+  },
+];
+
 function defineSystemEffects({ id }: Position): EffectDefinition[] {
   const system = `hydraulic.system.${id}`;
   const reservoir = `hydraulic.reservoir.${id}`;
   return [
     {
-      trigger: { failedIds: [reservoir] },
+      trigger: { failedIds: [reservoir], not: ALL_FLUID_LOST },
       text: `The ${id} system has lost its fluid, so no pump can pressurize it. HYD QTY LOW comes first, while it is still draining.`,
       outcome: "lost",
       relatedCardIds: ["flight-controls"],
     },
     {
-      trigger: { all: [system], none: [reservoir] },
+      trigger: { all: [system], none: [reservoir], not: ALL_PUMPS_LOST },
       text: `The ${id} system still has its fluid, but neither of its pumps gives pressure.`,
       outcome: "lost",
       relatedCardIds: ["flight-controls"],
@@ -48,7 +71,7 @@ function defineSystemEffects({ id }: Position): EffectDefinition[] {
 }
 
 function defineSidePumpEffects(side: Side): EffectDefinition[] {
-  const { shutoffValve, enginePump, demandPump } = getSideIds(side);
+  const { enginePump, demandPump } = getSideIds(side);
   return [
     {
       trigger: { all: [enginePump], operatingIds: [demandPump] },
@@ -60,11 +83,6 @@ function defineSidePumpEffects(side: Side): EffectDefinition[] {
       trigger: { all: [demandPump], operatingIds: [enginePump] },
       text: `The ${side.id} demand pump cannot run. It is idle in cruise, so it raises no alert, but the ${side.id} system would now go with the ${side.id} engine.`,
       outcome: "limited",
-    },
-    {
-      trigger: { all: [shutoffValve] },
-      text: `The fire switch has shut off the fluid to the ${side.id} engine pump.`,
-      outcome: "lost",
     },
   ];
 }
@@ -83,7 +101,7 @@ const centerEffects: EffectDefinition[] = [
   },
   {
     trigger: { failedIds: [CENTER_RESERVOIR] },
-    text: "The center isolation valves have closed, trapping fluid for alternate gear extension and for steering.",
+    text: "The center isolation valves have closed to save fluid for alternate gear extension and for steering.",
     outcome: "kept",
     severity: "backup",
     relatedCardIds: ["landing-gear"],
@@ -121,6 +139,7 @@ const ratEffects: EffectDefinition[] = [
 ];
 
 export const effects: EffectDefinition[] = [
+  ...tripleLossEffects,
   ...POSITIONS.flatMap(defineSystemEffects),
   ...SIDES.flatMap(defineSidePumpEffects),
   ...centerEffects,

@@ -1,12 +1,18 @@
-import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
+import {
+  BOTH_ENGINES_LOST,
+  HYDRAULIC_SYSTEM_IDS,
+} from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
 import { SIDES, type Side } from "@/systems/shared/sides";
+import { matchAnyLost } from "@/systems/shared/sources";
 import {
   C1_PUMP,
   CENTER_RESERVOIR,
   CENTER_SYSTEM,
   getSideIds,
+  LEFT_SYSTEM,
   RAT_PUMP,
+  RIGHT_SYSTEM,
 } from "./ids";
 
 function defineSideOpenPoints(side: Side): OpenPointDefinition[] {
@@ -19,6 +25,7 @@ function defineSideOpenPoints(side: Side): OpenPointDefinition[] {
       condition: {
         all: [engine, system],
         notFailedIds: [reservoir, enginePump],
+        not: BOTH_ENGINES_LOST,
       },
       note: `Whether a windmilling ${side.id} engine gives any hydraulic pressure. This card assumes none.`,
     },
@@ -40,8 +47,20 @@ export const openPoints: OpenPointDefinition[] = [
   ...SIDES.flatMap(defineSideOpenPoints),
   {
     kind: "not-confirmed",
+    componentId: RAT_PUMP,
+    condition: {
+      ...BOTH_ENGINES_LOST,
+      ...matchAnyLost(LEFT_SYSTEM, RIGHT_SYSTEM),
+    },
+    note: "Whether windmilling engines add any hydraulic pressure to the RAT’s. This card assumes none.",
+  },
+  {
+    kind: "not-confirmed",
     componentId: CENTER_SYSTEM,
-    condition: { atLeast: { minimumCount: 1, ids: HYDRAULIC_SYSTEM_IDS } },
+    condition: {
+      ...matchAnyLost(...HYDRAULIC_SYSTEM_IDS),
+      notOperatingIds: [RAT_PUMP],
+    },
     note: "Which lines a low system hides. This card shows one HYD PRESS SYS line, without that system’s pump and quantity lines.",
   },
   {

@@ -1,4 +1,4 @@
-import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
+import { ENGINE_IDS, HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import { Priority } from "@/systems/shared/priorities";
 import {
   getOppositeSide,
@@ -30,6 +30,15 @@ const ELECTRIC_SURFACE_IDS = [
 ].map((name) => `flight-control.${name}`);
 
 const tripleLossRules: SummaryRule[] = [
+  {
+    condition: {
+      all: [...ENGINE_IDS, ...HYDRAULIC_SYSTEM_IDS, CENTER_FLIGHT_CONTROLS],
+    },
+    sentence:
+      "Gliding with no hydraulic pressure. Only electric surfaces can still move.",
+    priority: Priority.emergency + 75,
+  },
+
   {
     condition: {
       all: [...HYDRAULIC_SYSTEM_IDS, CENTER_FLIGHT_CONTROLS],
@@ -96,6 +105,24 @@ function defineSidePumpRules(side: Side): SummaryRule[] {
   ];
 }
 
+const ENGINE_PUMP_IDS = SIDES.map((side) => getSideIds(side).enginePump);
+const DEMAND_PUMP_IDS = SIDES.map((side) => getSideIds(side).demandPump);
+
+const bothSidesPumpRules: SummaryRule[] = [
+  {
+    condition: { failedIds: ENGINE_PUMP_IDS, operatingIds: DEMAND_PUMP_IDS },
+    sentence:
+      "Both engine pumps are lost. The demand pumps hold the left and right systems.",
+    priority: Priority.minor + 30,
+  },
+  {
+    condition: { failedIds: DEMAND_PUMP_IDS, operatingIds: ENGINE_PUMP_IDS },
+    sentence:
+      "Left and right hydraulics each rest on their engine pump alone. No alert shows it.",
+    priority: Priority.redundancy + 21,
+  },
+];
+
 const centerRules: SummaryRule[] = [
   {
     condition: {
@@ -129,7 +156,7 @@ const centerRules: SummaryRule[] = [
     condition: { failedIds: [C2_PUMP], operatingIds: [C1_PUMP] },
     sentence:
       "Pump C1 holds the center system alone, with no second pump behind it.",
-    priority: Priority.redundancy + 55,
+    priority: Priority.redundancy + 57,
   },
   {
     condition: { failedIds: [RAT_PUMP] },
@@ -149,5 +176,6 @@ export const summaryRules: SummaryRule[] = [
   },
   ...SIDES.flatMap(defineSystemLossRules),
   ...centerRules,
+  ...bothSidesPumpRules,
   ...SIDES.flatMap(defineSidePumpRules),
 ];

@@ -1,7 +1,6 @@
 import {
   ENGINE_IDS,
   HYDRAULIC_SYSTEM_IDS,
-  matchFireSwitchPulled,
   matchWithMainPower,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
@@ -72,7 +71,7 @@ function defineEngineEffects(side: Side): EffectDefinition[] {
   const { engine, engineInlet, ductLeak, coreAntiIce } = getSideIds(side);
   const oppositeSide = getOppositeSide(side);
   const oppositeInlet = getSideIds(oppositeSide).engineInlet;
-  const fireSwitchPulled = matchFireSwitchPulled(side);
+
   return [
     {
       trigger: { all: [engineInlet], operatingIds: [engine, oppositeInlet] },
@@ -84,16 +83,11 @@ function defineEngineEffects(side: Side): EffectDefinition[] {
       text: `The ${side.id} anti-ice valve has closed by itself to stop the leak. ANTI-ICE LOSS ENG ${side.letter} may follow.`,
       outcome: "limited",
     },
-    {
-      trigger: { allOf: [fireSwitchPulled], operatingIds: [oppositeInlet] },
-      text: `The fire switch has closed the ${side.id} engine’s anti-ice valve. The ${oppositeSide.id} engine still heats its own inlet.`,
-      outcome: "lost",
-    },
+
     {
       trigger: {
         all: [engine],
         operatingIds: [oppositeInlet],
-        not: fireSwitchPulled,
       },
       text: `The stopped ${side.id} engine has no hot air for its inlet and core. The ${oppositeSide.id} engine still heats its own inlet.`,
       outcome: "lost",

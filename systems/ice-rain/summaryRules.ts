@@ -103,7 +103,7 @@ const lostFunctionRules: SummaryRule[] = [
     condition: { failedIds: WIPER_IDS },
     sentence:
       "Neither pilot has a wiper for a landing in rain. No alert shows it.",
-    priority: Priority.minor + 10,
+    priority: Priority.redundancy + 46,
   },
 ];
 

@@ -1,5 +1,6 @@
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
+import { matchAnyFailed } from "@/systems/shared/sources";
 import type { SummaryRule } from "@/types/content";
 import { brakeSummaryRules } from "./brakeSummaryRules";
 import {
@@ -68,6 +69,16 @@ const extensionRules: SummaryRule[] = [
     sentence:
       "The lever cannot lower the gear, but the ALTN GEAR switch still can.",
     priority: Priority.moderate + 10,
+  },
+  {
+    condition: {
+      allOf: SIDES.map(getSideIds).map(({ dragBrace, sideBrace }) =>
+        matchAnyFailed(dragBrace, sideBrace)
+      ),
+    },
+    sentence:
+      "Each main gear has a brace that will not lock, leaving one brace to hold it down.",
+    priority: Priority.moderate + 26,
   },
   {
     condition: { failedIds: [DOORS] },

@@ -65,7 +65,7 @@ const displayEffects: EffectDefinition[] = [
       all: [FIRST_OFFICER_DISPLAYS],
       operatingIds: [CAPTAIN_DISPLAYS, MAIN_AC],
     },
-    text: "The first officer’s displays are blank. The captain has the only flight display, map and EICAS.",
+    text: "The captain has the only flight display, map and EICAS.",
     outcome: "limited",
   },
   {
@@ -245,7 +245,7 @@ const unaffectedEffects: EffectDefinition[] = [
       all: ENGINE_IDS,
       operatingIds: [MAIN_AC, ...DISPLAY_IDS, ...SURVEILLANCE_IDS],
     },
-    text: "On APU power, both pilots have their displays, and the transponder, TCAS and radar work.",
+    text: "On APU power, both pilots have their main displays, and the transponder, TCAS and radar work.",
     outcome: "kept",
   },
   {
@@ -253,7 +253,7 @@ const unaffectedEffects: EffectDefinition[] = [
       allOf: [matchOneRemaining(ENGINE_IDS)],
       operatingIds: [...DISPLAY_IDS, TCAS],
     },
-    text: "Both pilots keep their displays on one engine. TCAS works too, though the crew limits it to traffic advisories (TA ONLY).",
+    text: "Both pilots keep their main displays on one engine. TCAS works too, though the crew limits it to traffic advisories (TA ONLY).",
     outcome: "kept",
   },
 ];

@@ -64,12 +64,12 @@ function defineSideRules(side: Side): SummaryRule[] {
         operatingIds: [oppositeIds.gps, oppositeIds.ils],
       },
       sentence: `The ${side.id} GPS, ILS and VOR go together. The ${oppositeSide.id} receiver serves both pilots.`,
-      priority: Priority.minor + 36,
+      priority: Priority.minor + 49,
     },
     {
       condition: matchOnlyFailed(ids.ils, ILS_IDS),
       sentence: `Both pilots now share the ${oppositeSide.id} approach receiver, which rules out LAND 3.`,
-      priority: Priority.minor + 34,
+      priority: Priority.minor + 48,
     },
     {
       condition: matchOnlyFailed(ids.radioAltimeter, RADIO_ALTIMETER_IDS),
@@ -79,7 +79,7 @@ function defineSideRules(side: Side): SummaryRule[] {
     {
       condition: matchOnlyFailed(ids.gps, GPS_IDS),
       sentence: `The ${oppositeSide.id} GPS alone keeps the position accurate, with no second one behind it.`,
-      priority: Priority.redundancy + 45,
+      priority: Priority.redundancy + 57,
     },
     {
       condition: matchOnlyFailed(ids.surveillance, SURVEILLANCE_IDS),
@@ -143,7 +143,7 @@ export const singleFailureRules: SummaryRule[] = [
     condition: { failedIds: [ISFD] },
     sentence:
       "No standby instrument backs up the main displays. No alert shows it.",
-    priority: Priority.minor + 15,
+    priority: Priority.redundancy + 56,
   },
   ...SIDES.flatMap(defineSideRules),
   ...POSITIONS.flatMap(definePressureSensorRules),

@@ -1,6 +1,7 @@
 import { ENGINE_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
+import type { Condition } from "@/types/condition";
 import {
   BOTH_IN_ALTERNATE_MODE,
   BOTH_IN_PRIMARY_MODE,
@@ -43,7 +44,7 @@ const driveLossEffects: EffectDefinition[] = [
   },
   {
     trigger: { allOf: [BOTH_INOPERATIVE, matchAnyOperating(...ENGINE_IDS)] },
-    text: "With a clean wing the approach is much faster and the landing longer. It is flown with manual thrust and no autoland.",
+    text: "With a clean wing the approach is much faster and the landing longer. It is flown with manual thrust.",
     outcome: "limited",
   },
   {
@@ -59,7 +60,7 @@ const driveLossEffects: EffectDefinition[] = [
       allOf: [matchDriveInoperative(SLAT_DRIVE)],
       not: BOTH_INOPERATIVE,
     },
-    text: "The slats stay where they are in every mode, so the approach is faster and there is no autoland.",
+    text: "The slats stay where they are in every mode, so the approach is faster and the landing longer.",
     outcome: "lost",
   },
   {
@@ -140,7 +141,10 @@ function defineModeEffects(drive: Drive): EffectDefinition[] {
 
 const protectionEffects: EffectDefinition[] = [
   {
-    trigger: matchSecondaryMode(FLAP_DRIVE),
+    trigger: {
+      allOf: [matchSecondaryMode(FLAP_DRIVE)],
+      operatingIds: [SLAT_DRIVE.id],
+    },
     text: "The landing is made with flaps 20, because the electric motor would retract more flap too slowly in a go-around.",
     outcome: "limited",
   },
@@ -171,7 +175,7 @@ function defineRedundancyEffects(drive: Drive): EffectDefinition[] {
   return [
     {
       trigger: { all: [electricMotor], allOf: [matchPrimaryMode(drive)] },
-      text: `The ${surface}s work normally in primary mode, with all of its protections. Their electric motor cannot run, so they have no secondary or alternate mode.`,
+      text: `The ${surface}s still move in primary mode, but without their electric motor they have no secondary or alternate mode.`,
       outcome: "limited",
     },
     {
@@ -201,6 +205,11 @@ const ancillaryEffects: EffectDefinition[] = [
   },
 ];
 
+const PRIMARY_MODE_WITH_BACKUPS: Condition = {
+  allOf: [BOTH_IN_PRIMARY_MODE],
+  none: DRIVES.map(({ electricMotor }) => electricMotor),
+};
+
 const primaryModeEffects: EffectDefinition[] = [
   {
     trigger: { all: ENGINE_IDS, allOf: [BOTH_IN_PRIMARY_MODE] },
@@ -210,19 +219,19 @@ const primaryModeEffects: EffectDefinition[] = [
   {
     trigger: {
       allOf: [
-        BOTH_IN_PRIMARY_MODE,
+        PRIMARY_MODE_WITH_BACKUPS,
         matchAnyLost(...ENGINE_IDS),
         matchAnyOperating(...ENGINE_IDS),
       ],
     },
-    text: "Slats and flaps work normally, because the center hydraulic pumps are electric. A landing on one engine uses flaps 20, or flaps 30 if performance allows.",
+    text: "Slats and flaps work normally, because the center hydraulic pumps are electric.",
     outcome: "kept",
   },
   {
     trigger: {
       operatingIds: ENGINE_IDS,
       allOf: [
-        BOTH_IN_PRIMARY_MODE,
+        PRIMARY_MODE_WITH_BACKUPS,
         matchAnyLost(
           "hydraulic.system.left",
           "hydraulic.system.right",

@@ -126,7 +126,7 @@ const bothDrivesRules: SummaryRule[] = [
     },
     sentence:
       "Slats and flaps rest on center hydraulics alone. No alert shows the lost backups.",
-    priority: Priority.minor + 10,
+    priority: Priority.redundancy + 48,
   },
 ];
 
