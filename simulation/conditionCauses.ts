@@ -37,10 +37,12 @@ export function listConditionCauseIds(
   if (!hasTurnedToValue(condition)) {
     return [];
   }
+  const turnedAlternatives = (condition.anyOf ?? []).filter(hasTurnedToValue);
   const nestedConditions = [
-    ...(condition.anyOf ?? []),
-    ...(condition.allOf ?? []),
-  ].filter(hasTurnedToValue);
+    // The first alternative that holds is sufficient. Later ones are often its consequences.
+    ...(value ? turnedAlternatives.slice(0, 1) : turnedAlternatives),
+    ...(condition.allOf ?? []).filter(hasTurnedToValue),
+  ];
   return [
     ...listLeafConditions(condition)
       .filter(hasTurnedToValue)

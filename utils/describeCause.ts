@@ -9,40 +9,88 @@ import { formatList } from "./text";
 
 const CAPITALIZED_WORD = /^[A-Z](?=[a-z])/;
 const ENDS_WITH_DESIGNATOR = / ([A-Z]?\d+|[A-Z])$/;
+const ENDS_WITH_MASS_NOUN =
+  /(airspeed|altitude|anti-ice|antiskid|control|data|detection|extension|heat|management|mode|power|steering|ventilation)$/;
+const ENDS_WITH_PLURAL = /es$/;
 
-/** "the left engine", "the APU", "bus R2". */
-function getNameInSentence(id: ComponentId): string {
-  const name = getComponent(aircraft, id).name.replace(
-    CAPITALIZED_WORD,
-    (letter) => letter.toLowerCase()
-  );
-  return ENDS_WITH_DESIGNATOR.test(name) ? name : `the ${name}`;
+function lowercaseFirstWord(text: string): string {
+  return text.replace(CAPITALIZED_WORD, (letter) => letter.toLowerCase());
 }
 
-/** The status of the step's component and its reason, such as "No pressure without the left engine pump". */
+/** "the left engine", "the APU", "bus R2", "main AC power". */
+function formatName(id: ComponentId): string {
+  const name = lowercaseFirstWord(getComponent(aircraft, id).name);
+  return ENDS_WITH_DESIGNATOR.test(name) || ENDS_WITH_MASS_NOUN.test(name)
+    ? name
+    : `the ${name}`;
+}
+
+/** "the left engine fire switch is pulled". */
+function describePosition(state: AircraftState, id: ComponentId): string {
+  const name = formatName(id);
+  const verb = ENDS_WITH_PLURAL.test(name) ? "are" : "is";
+  return `${name} ${verb} ${lowercaseFirstWord(getStatusLabel(aircraft, state, id))}`;
+}
+
+/** A crew switch or a valve that closed on command acts by its position: it is not a loss. */
+function classifyCause(
+  state: AircraftState,
+  id: ComponentId
+): "position" | "loss" | "presence" {
+  const { role } = getComponent(aircraft, id);
+  if (role === "action" || getStatusLabel(aircraft, state, id) === "Closed") {
+    return "position";
+  }
+  return role === "part" && isLost(getStatus(state, id)) ? "loss" : "presence";
+}
+
+function describeReason({
+  componentId,
+  causeIds,
+  relation,
+  state,
+  causeState,
+}: CauseStep): string {
+  const isUnsupplied =
+    relation === "lostSupply" && isLost(getStatus(state, componentId));
+  const connectiveByCategory = {
+    position: "because",
+    presence: "because of",
+    loss: isUnsupplied ? "without" : "after the loss of",
+  };
+  const orderedIds = aircraft.content.components
+    .map(({ id }) => id)
+    .filter((id) => causeIds.includes(id));
+  return Object.entries(connectiveByCategory)
+    .flatMap(([category, connective]) => {
+      const phrases = orderedIds
+        .filter((id) => classifyCause(causeState, id) === category)
+        .map((id) =>
+          category === "position"
+            ? describePosition(causeState, id)
+            : formatName(id)
+        );
+      return phrases.length > 0 ? `${connective} ${formatList(phrases)}` : [];
+    })
+    .join(", ");
+}
+
+/** The status of the step's component and its reason, such as "Not pumping without the left engine". */
 export function describeCause(
   step: CauseStep,
   finalState: AircraftState
 ): string {
-  const { componentId, causeIds, relation, state, causeState } = step;
+  const { componentId, causeIds, relation, state } = step;
   const isMomentary =
     getStatus(state, componentId) !== getStatus(finalState, componentId);
-  const status = `${getStatusLabel(aircraft, state, componentId)}${isMomentary ? " at first," : ""}`;
-  const causes = formatList(causeIds.map(getNameInSentence));
+  const label = getStatusLabel(aircraft, state, componentId);
+  const status = isMomentary ? `At first ${lowercaseFirstWord(label)}` : label;
   switch (relation) {
-    case "lostSupply":
-      return `${status} without ${causes}`;
-    case "gainedSupply":
-      return `${status}, supplied by ${causes}`;
-    case "condition": {
-      const areLostParts = causeIds.every(
-        (id) =>
-          getComponent(aircraft, id).role === "part" &&
-          isLost(getStatus(causeState, id))
-      );
-      return `${status} ${areLostParts ? "after the loss of" : "because of"} ${causes}`;
-    }
-    default:
+    case "set":
       return status;
+    case "gainedSupply":
+      return `${status}, powered by ${formatList(causeIds.map(formatName))}`;
+    default:
+      return `${status} ${describeReason(step)}`;
   }
 }

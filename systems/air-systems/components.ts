@@ -173,7 +173,7 @@ const distribution: ComponentDefinition[] = [
     description:
       "The crew sets this switch to ALTN (alternate) after losing both packs, to let fresh air into the unpressurized airplane.",
     role: "action",
-    statusLabels: { standby: "Normal", failed: "Alternate" },
+    statusLabels: { standby: "At NORM", failed: "At ALTN" },
     actionLabels: {
       set: "Select alternate ventilation",
       clear: "Select normal ventilation",

@@ -176,7 +176,7 @@ const controls: ComponentDefinition[] = [
     description:
       "The crew moves the flap lever out of UP for the approach. Only then does the airplane find out that a drive has lost its supply.",
     role: "action",
-    statusLabels: { standby: "Lever up", failed: "Flaps selected" },
+    statusLabels: { standby: "UP", failed: "Out of UP" },
     actionLabels: {
       set: "Select flaps for approach",
       clear: "Select flaps up",
@@ -260,7 +260,10 @@ const automaticFunctions: ComponentDefinition[] = [
     sources: [SLAT_DRIVE.electricMotor, SLAT_DRIVE.id, LEVER_CONTROL],
     activationCondition: { failedIds: [LEVER_EXTENDED] },
     statusLabelRules: [
-      { condition: { operatingIds: [AUTOGAP] }, label: "Not needed" },
+      {
+        condition: { operatingIds: [AUTOGAP], none: [PREGAP] },
+        label: "Not needed",
+      },
     ],
   },
   {
