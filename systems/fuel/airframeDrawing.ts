@@ -2,6 +2,7 @@ import { DC_FUEL_PUMP } from "@/systems/apu/ids";
 import { drawAirframe } from "@/systems/shared/airframe";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
+  drawArtwork,
   drawLabel,
   drawSurface,
   mirrorForSide,
@@ -19,20 +20,28 @@ import {
   MANIFOLD_IDS,
 } from "./ids";
 
-const MAIN_TANK_POINTS = parsePoints(
-  "131,158 107,158 20,255 15,295 102,274 131,274"
-);
+const MAIN_TANK_POINTS = parsePoints("115,137 5,204 5,314 30,314 115,282");
 const MAIN_TANK_OPTIONS = {
   isContainer: true,
   pathData:
-    "M131,164 Q131,158 125,158 L112,158 Q107,158 103,162.5 L24,250 Q20,254.5 19.4,260 L16,288 Q15,295 22,293.3 L102,274 L125,274 Q131,274 131,268 Z",
+    "M115,145 Q115,137 108,141.3 L10,201 Q5,204 5,210 L5,316 Q5,324 12,321.3 L109,284.3 Q115,282 115,276 Z",
 };
-const CENTER_TANK_POINTS = parsePoints("135,182 225,182 225,274 135,274");
+const MAIN_TANK_FUEL =
+  "M8,262 Q21,256 34,261 Q47,266 60,261 Q73,256 86,261 Q99,266 112,260 L112,276 Q112,280 108,281.5 L13,317.7 Q8,319.6 8,314 Z";
+// Wound opposite to `MAIN_TANK_FUEL`, so that the fill excludes the DC pump.
+const DC_PUMP_CUTOUT =
+  "M58,267 C51.4,267 46,272.4 46,279 C46,285.6 51.4,291 58,291 C64.6,291 70,285.6 70,279 C70,272.4 64.6,267 58,267 Z";
+
+const CENTER_TANK_POINTS = parsePoints(
+  "121,135 146,118 214,118 239,135 239,282 121,282"
+);
 const CENTER_TANK_OPTIONS = {
   isContainer: true,
   pathData:
-    "M141,182 L219,182 Q225,182 225,188 L225,268 Q225,274 219,274 L141,274 Q135,274 135,268 L135,188 Q135,182 141,182 Z",
+    "M126,131.7 L143,120 Q146,118 150,118 L210,118 Q214,118 217,120 L234,131.7 Q239,135 239,141 L239,275 Q239,282 232,282 L128,282 Q121,282 121,275 L121,141 Q121,135 126,131.7 Z",
 };
+const CENTER_TANK_FUEL =
+  "M124,261 Q138,256 152,260 Q166,264 180,260 Q194,256 208,260 Q222,264 236,260 L236,274 Q236,279 231,279 L129,279 Q124,279 124,274 Z";
 
 const CENTER_TANK_EMPTY: Condition = { failedIds: [CENTER_EMPTY] };
 const CENTER_TANK_FEEDING = matchAnyFeeding(CENTER_PUMP_IDS, MANIFOLD_IDS);
@@ -40,6 +49,8 @@ const CENTER_TANK_FEEDING = matchAnyFeeding(CENTER_PUMP_IDS, MANIFOLD_IDS);
 function drawMainTank(side: Side): ElementDefinition[] {
   const { tank, forwardPump, aftPump, suctionFeed } = getSideIds(side);
   const dcPumpIds = side === LEFT ? [DC_FUEL_PUMP] : [];
+  const fuelPath =
+    side === LEFT ? `${MAIN_TANK_FUEL} ${DC_PUMP_CUTOUT}` : MAIN_TANK_FUEL;
   const feedCondition: Condition = {
     anyOf: [
       matchAnyFeeding([forwardPump, aftPump], MANIFOLD_IDS),
@@ -56,7 +67,12 @@ function drawMainTank(side: Side): ElementDefinition[] {
       appearance: "neutral",
       visibilityCondition: { not: feedCondition },
     }),
-    drawLabel(`${side.letter} MAIN`, [40, 277], { appearance: "standby" }),
+    drawArtwork("stroke", MAIN_TANK_OPTIONS.pathData, {
+      componentId: tank,
+      isForeground: true,
+    }),
+    drawArtwork("fill", fuelPath, { componentId: tank, isForeground: true }),
+    drawLabel(`${side.letter} MAIN`, [30, 300], { appearance: "standby" }),
   ]);
 }
 
@@ -70,37 +86,34 @@ const centerTank: ElementDefinition[] = [
     appearance: "neutral",
     visibilityCondition: { not: CENTER_TANK_FEEDING },
   }),
-  drawLabel("CENTER", [180, 191], {
+  drawArtwork("fill", CENTER_TANK_FUEL, {
+    componentId: CENTER_TANK,
+    isForeground: true,
+    visibilityCondition: { not: CENTER_TANK_EMPTY },
+  }),
+  drawLabel("CENTER", [180, 271], {
     appearance: "standby",
     visibilityCondition: { not: CENTER_TANK_EMPTY },
   }),
-  drawLabel("EMPTY", [180, 191], {
+  drawLabel("EMPTY", [180, 271], {
     appearance: "selected",
     visibilityCondition: CENTER_TANK_EMPTY,
   }),
 ];
 
-/** The silhouette and the three tanks. A tank is lit only while it feeds. */
+/** The inboard wing and the three tanks. A tank always shows its fuel, and is fully lit only while it feeds. */
 export const airframeDrawing: ElementDefinition[] = [
   ...drawAirframe({
-    noseY: 4,
-    tailY: 446,
-    fuselageHalfWidth: 24,
+    noseY: -200,
+    tailY: 520,
+    fuselageHalfWidth: 40,
     wing: {
-      leadingRoot: [157, 96],
-      leadingOutboard: [17, 250],
-      tip: [4, 314],
-      trailingOutboard: [19, 300],
-      trailingKink: [102, 280],
-      trailingRoot: [157, 280],
-    },
-    tailplane: {
-      leadingRoot: [166, 384],
-      leadingOutboard: [116, 428],
-      tip: [110, 444],
-      trailingOutboard: [118, 442],
-      trailingKink: [145, 435],
-      trailingRoot: [174, 428],
+      leadingRoot: [141, 93],
+      leadingOutboard: [-240, 334],
+      tip: [-290, 440],
+      trailingOutboard: [-240, 426],
+      trailingKink: [108, 298],
+      trailingRoot: [141, 296],
     },
   }),
   ...SIDES.flatMap(drawMainTank),

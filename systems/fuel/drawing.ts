@@ -30,8 +30,8 @@ import {
 
 function drawTransferLines(side: Side): ElementDefinition[] {
   return mirrorForSide(side, [
-    drawLine(BALANCE_SYSTEM, "180,132 128,159"),
-    drawLine(SCAVENGE, "180,257 131,257"),
+    drawLine(BALANCE_SYSTEM, "180,132 138,152 115,152"),
+    drawLine(SCAVENGE, "180,242 115,242"),
   ]);
 }
 
@@ -40,33 +40,33 @@ const transfer: ElementDefinition[] = [
     text: "BALANCE",
     height: 18,
   }),
-  drawLabel("CROSSFEED", [180, 151], { componentId: CROSSFEED_VALVE }),
+  drawLabel("CROSSFEED", [180, 152], { componentId: CROSSFEED_VALVE }),
   drawSymbol("valve", CROSSFEED_VALVE, [180, 168], {
     direction: "right",
     badgePoint: [192, 164],
   }),
-  drawSymbol("unit", SCAVENGE, [180, 257], { text: "SCAVENGE", height: 18 }),
+  drawSymbol("unit", SCAVENGE, [180, 242], { text: "SCAVENGE", height: 18 }),
   ...SIDES.flatMap(drawTransferLines),
 ];
 
 function drawJettisonBranch(side: Side): ElementDefinition[] {
   const { jettisonNozzle } = getSideIds(side);
   return mirrorForSide(side, [
-    drawLine(MAIN_JETTISON, "106,274 106,320", { junctions: [[106, 320]] }),
-    drawSymbol("valve", MAIN_JETTISON, [106, 298]),
-    drawLabel("MAIN JETT", [94, 304], {
+    drawLine(MAIN_JETTISON, "82,295 82,352", { junctions: [[82, 352]] }),
+    drawSymbol("valve", MAIN_JETTISON, [82, 332]),
+    drawLabel("MAIN\nJETT", [68, 335], {
       anchor: "end",
       componentId: MAIN_JETTISON,
     }),
-    drawLine(JETTISON_SYSTEM, "180,320 33,320"),
-    drawSymbol("valve", jettisonNozzle, [24, 320], { direction: "left" }),
-    drawLabel("NOZZLE", [24, 338], { componentId: jettisonNozzle }),
+    drawLine(JETTISON_SYSTEM, "180,352 33,352"),
+    drawSymbol("valve", jettisonNozzle, [24, 352], { direction: "left" }),
+    drawLabel("NOZZLE", [24, 371], { componentId: jettisonNozzle }),
   ]);
 }
 
 const jettison: ElementDefinition[] = [
-  drawLine(JETTISON_SYSTEM, "180,320 180,274"),
-  drawSymbol("unit", JETTISON_SYSTEM, [180, 320], {
+  drawLine(JETTISON_SYSTEM, "180,352 180,282"),
+  drawSymbol("unit", JETTISON_SYSTEM, [180, 352], {
     text: "JETTISON",
     height: 18,
   }),
@@ -76,28 +76,28 @@ const jettison: ElementDefinition[] = [
 const DC_PUMP_TO_APU = createPair(DC_FUEL_PUMP, APU_FUEL_VALVE);
 
 const apuFeed: ElementDefinition[] = [
-  drawPump(DC_FUEL_PUMP, [54, 250], "down"),
-  drawLabel("DC", [55, 232], { componentId: DC_FUEL_PUMP }),
-  drawLine([DC_PUMP_TO_APU], "124,267 54,250"),
-  drawLine([MANIFOLD_TO_APU], "124,246 124,267"),
-  drawLine([MANIFOLD_TO_APU, DC_PUMP_TO_APU], "124,267 124,344 180,368", {
-    junctions: [[124, 267]],
-    gaps: [[124, 320]],
+  drawPump(DC_FUEL_PUMP, [58, 279], "right"),
+  drawLabel("DC", [35, 277], { componentId: DC_FUEL_PUMP }),
+  drawLine([DC_PUMP_TO_APU], "105,279 58,279"),
+  drawLine([MANIFOLD_TO_APU], "105,241 105,279"),
+  drawLine([MANIFOLD_TO_APU, DC_PUMP_TO_APU], "105,279 105,373 180,390", {
+    junctions: [[105, 279]],
+    gaps: [[105, 352]],
   }),
-  drawSymbol("valve", APU_FUEL_VALVE, [180, 368]),
-  drawLabel("APU VALVE", [207, 368], {
+  drawSymbol("valve", APU_FUEL_VALVE, [180, 390]),
+  drawLabel("APU\nVALVE", [226, 390], {
     anchor: "start",
     componentId: APU_FUEL_VALVE,
   }),
-  drawLine([createPair(FUEL_MODULE, APU)], "180,377 180,412"),
-  drawSymbol("apu", APU, [180, 412], { text: "APU", width: 32 }),
+  drawLine([createPair(FUEL_MODULE, APU)], "180,399 180,428"),
+  drawSymbol("apu", APU, [180, 428], { text: "APU" }),
 ];
 
 function drawLeak(side: Side): ElementDefinition[] {
   const { leak } = getSideIds(side);
   return mirrorForSide(side, [
-    drawSymbol("leak", leak, [24, 192]),
-    drawLabel("LEAK", [24, 212], { componentId: leak }),
+    drawSymbol("leak", leak, [78, 376]),
+    drawLabel("LEAK", [78, 396], { componentId: leak }),
   ]);
 }
 
@@ -108,21 +108,20 @@ export const drawing: ElementDefinition[] = [
   ...jettison,
   ...apuFeed,
   ...SIDES.flatMap(drawLeak),
-  drawSymbol("event", LOW_QUANTITY, [180, 58], {
-    text: "LOW\nFUEL",
-    width: 38,
-    height: 28,
+  drawSymbol("event", LOW_QUANTITY, [180, 46], {
+    text: "LOW FUEL",
+    width: 66,
   }),
-  drawSymbol("unit", NITROGEN_GENERATION, [180, 96], {
-    text: "NGS",
-    width: 36,
+  drawLine(NITROGEN_GENERATION, "180,88 180,118"),
+  drawSymbol("unit", NITROGEN_GENERATION, [180, 88], {
+    text: "NITROGEN",
     height: 18,
   }),
-  drawSymbol("switch", CROSSFEED_SWITCH, [54, 398], {
+  drawSymbol("switch", CROSSFEED_SWITCH, [54, 430], {
     text: "CROSSFEED",
     width: 92,
   }),
-  drawSymbol("switch", CENTER_EMPTY, [306, 398], {
+  drawSymbol("switch", CENTER_EMPTY, [306, 430], {
     text: "CENTER EMPTY",
     width: 92,
   }),

@@ -2,26 +2,31 @@ import { APU_FUEL_VALVE } from "@/systems/apu/ids";
 import { getSideIds as getEngineIds } from "@/systems/engines/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
+  drawArtwork,
   drawLabel,
   drawLine,
+  drawSurface,
   drawSymbol,
   mirrorForSide,
+  parsePoints,
 } from "@/systems/shared/drawing";
+import { createBounds, fitUnitPath } from "@/systems/shared/pathData";
 import { getOppositeSide, LEFT, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
+import { NACELLE_OUTLINE } from "@/systems/shared/symbols";
 import type { ComponentId, Condition, SupplyPair } from "@/types/condition";
 import type { Direction, Point } from "@/types/drawing";
 import { listFeedPairs, matchAnyFeeding } from "./conditions";
 import { CENTER_EMPTY, CROSSFEED_VALVE, getSideIds, MANIFOLD_IDS } from "./ids";
 import { listCenterPumpChannels, listMainPumps, type MainPump } from "./pumps";
 
-const PUMP_DIAMETER = 22;
+const PUMP_DIAMETER = 24;
 const MAIN_PUMP_ROWS = {
-  forward: { caption: "FWD", y: 210 },
-  aft: { caption: "AFT", y: 246 },
+  forward: { caption: "FWD", y: 205 },
+  aft: { caption: "AFT", y: 241 },
 };
 // Reversed for the right side, so that the mirrored markers read R1, R2.
-const CENTER_MARKER_X = { left: [148, 167], right: [167, 148] };
+const CENTER_MARKER_X = { left: [139, 161], right: [161, 139] };
 
 export const MANIFOLD_TO_APU = createPair(
   getSideIds(LEFT).manifold,
@@ -44,13 +49,32 @@ export function drawPump(
 function drawShutoffMarker(
   actionId: ComponentId,
   text: string,
-  x: number
+  y: number
 ): ElementDefinition {
-  return drawSymbol("marker", actionId, [x, 124], {
+  return drawSymbol("marker", actionId, [26, y], {
     text,
     width: 44,
     visibilityCondition: { failedIds: [actionId] },
   });
+}
+
+function drawEngine(side: Side): ElementDefinition[] {
+  const { engine } = getSideIds(side);
+  return [
+    drawSurface(engine, parsePoints("52,32 116,32 110,105 84,122 58,105"), {
+      isContainer: true,
+      pathData: fitUnitPath(NACELLE_OUTLINE, createBounds([84, 77], 64, 90)),
+      badgePoint: [112, 36],
+    }),
+    drawArtwork("stroke", "M53.5,47 Q84,55 114.5,47", {
+      componentId: engine,
+      isForeground: true,
+    }),
+    drawLabel(`${side.letter} ENG`, [84, 66], {
+      appearance: "standby",
+      fontSize: 12,
+    }),
+  ];
 }
 
 function drawEngineFeed(side: Side): ElementDefinition[] {
@@ -60,30 +84,29 @@ function drawEngineFeed(side: Side): ElementDefinition[] {
     visibilityCondition: { operatingIds: [suctionFeed] },
   };
   return [
-    drawSymbol("engine", engine, [106, 66], { text: `${side.letter} ENG` }),
     drawLine(
       [createPair(sparValve, engine), createPair(fuelValve, engine)],
-      "106,142 106,66"
+      "84,140 84,96"
     ),
-    drawSymbol("valve", fuelValve, [106, 106]),
-    drawLabel("ENG VALVE", [91, 106], {
+    drawSymbol("valve", fuelValve, [84, 96]),
+    drawLabel("ENG\nVALVE", [47, 96], {
       anchor: "end",
       componentId: fuelValve,
     }),
-    drawSymbol("valve", sparValve, [106, 142]),
-    drawLabel("SPAR VALVE", [91, 142], {
+    drawSymbol("valve", sparValve, [84, 140]),
+    drawLabel("SPAR\nVALVE", [47, 135], {
       anchor: "end",
       componentId: sparValve,
     }),
-    drawShutoffMarker(fuelControl, "CUTOFF", 73),
-    drawShutoffMarker(`fire.engine-switch.${side.id}`, "FIRE SW", 26),
-    drawLine(manifold, "106,168 106,151"),
-    drawLine(suctionFeed, "106,186 106,151", {
+    drawShutoffMarker(fuelControl, "CUTOFF", 68),
+    drawShutoffMarker(`fire.engine-switch.${side.id}`, "FIRE SW", 48),
+    drawLine(manifold, "84,168 84,149"),
+    drawLine(suctionFeed, "84,182 84,149", {
       ...suctionOptions,
-      junctions: [[106, 168]],
+      junctions: [[84, 168]],
     }),
-    drawSymbol("checkValve", suctionFeed, [106, 186], suctionOptions),
-    drawLabel("SUCTION FEED", [80, 168], {
+    drawSymbol("checkValve", suctionFeed, [84, 182], suctionOptions),
+    drawLabel("SUCTION", [52, 169], {
       ...suctionOptions,
       anchor: "end",
       componentId: suctionFeed,
@@ -128,13 +151,13 @@ function drawMainPump({
 }: MainPump): ElementDefinition[] {
   const { caption, y } = MAIN_PUMP_ROWS[position];
   return [
-    drawPump(id, [106, y], "right"),
-    drawLabel(caption, [82, y - 5], { componentId: id }),
-    drawSymbol("marker", channel.bus, [82, y + 8], {
+    drawPump(id, [82, y], "right"),
+    drawLabel(caption, [43, y], { anchor: "end", componentId: id }),
+    drawSymbol("marker", channel.bus, [56, y], {
       text: channel.name,
       width: 17,
     }),
-    ...drawMainPumpLine([id], `124,${y} 106,${y}`, [124, y]),
+    ...drawMainPumpLine([id], `105,${y} 82,${y}`, [105, y]),
   ];
 }
 
@@ -145,30 +168,30 @@ function drawMainTankFeed(side: Side): ElementDefinition[] {
     ...listMainPumps(side).flatMap(drawMainPump),
     ...drawMainPumpLine(
       [forwardPump, aftPump],
-      "124,168 124,210",
-      [124, 168],
+      "105,168 105,205",
+      [105, 168],
       apuPairs
     ),
-    ...drawMainPumpLine([aftPump], "124,210 124,246", [124, 210], apuPairs),
+    ...drawMainPumpLine([aftPump], "105,205 105,241", [105, 205], apuPairs),
   ];
 }
 
 function drawCenterTankFeed(side: Side): ElementDefinition[] {
   const { centerPump } = getSideIds(side);
   return [
-    drawPump(centerPump, [156, 210], "up"),
-    drawLabel(side.letter, [173, 210], { componentId: centerPump }),
-    drawLine(listFeedPairs([centerPump], MANIFOLD_IDS), "156,168 156,210", {
-      junctions: [[156, 168]],
+    drawPump(centerPump, [150, 194], "up"),
+    drawLabel(side.letter, [131, 194], { componentId: centerPump }),
+    drawLine(listFeedPairs([centerPump], MANIFOLD_IDS), "150,168 150,194", {
+      junctions: [[150, 168]],
     }),
     ...listCenterPumpChannels(side).map(({ atru, name }, index) =>
-      drawSymbol("marker", atru, [CENTER_MARKER_X[side.id][index], 232], {
+      drawSymbol("marker", atru, [CENTER_MARKER_X[side.id][index], 218], {
         text: name,
         width: 17,
         visibilityCondition: { notFailedIds: [CENTER_EMPTY] },
       })
     ),
-    drawLabel("OFF", [156, 231], {
+    drawLabel("OFF", [150, 218], {
       visibilityCondition: { failedIds: [CENTER_EMPTY] },
     }),
   ];
@@ -178,27 +201,28 @@ function drawManifold(side: Side): ElementDefinition[] {
   const { manifold, centerPump, forwardPump, aftPump } = getSideIds(side);
   const oppositeManifold = getSideIds(getOppositeSide(side)).manifold;
   return [
-    drawLine(manifold, "106,168 124,168"),
+    drawLine(manifold, "84,168 105,168"),
     drawLine(
       [
         ...listFeedPairs([centerPump, CROSSFEED_VALVE], [manifold]),
         ...listFeedPairs([forwardPump, aftPump], [oppositeManifold]),
       ],
-      "124,168 156,168",
+      "105,168 150,168",
       {
         junctions: [
-          [124, 168],
-          [156, 168],
+          [105, 168],
+          [150, 168],
         ],
       }
     ),
-    drawLine(listFeedPairs([CROSSFEED_VALVE], MANIFOLD_IDS), "156,168 180,168"),
+    drawLine(listFeedPairs([CROSSFEED_VALVE], MANIFOLD_IDS), "150,168 180,168"),
   ];
 }
 
 /** The path from the tank pumps to one engine. */
 export function drawFeed(side: Side): ElementDefinition[] {
   return mirrorForSide(side, [
+    ...drawEngine(side),
     ...drawEngineFeed(side),
     ...drawManifold(side),
     ...drawMainTankFeed(side),

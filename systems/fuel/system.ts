@@ -21,9 +21,10 @@ export const fuel = defineSystem({
     "L1 to R2":
       "Beside a main pump: its AC bus. Under a center pump: its ±270 Vdc supplies",
     "MAIN JETT": "Main tank jettison valve",
-    NGS: "Nitrogen generation system",
+    NITROGEN: "Nitrogen generation system",
     NOZZLE: "Jettison nozzle valve",
     "SPAR VALVE": "The engine’s fuel shutoff at the wing",
+    SUCTION: "The engine draws from its main tank without pump pressure",
   },
   components,
   alerts,

@@ -1,4 +1,3 @@
-import { drawAirframe, type Planform } from "@/systems/shared/airframe";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -13,7 +12,6 @@ import {
   createBounds,
   createPolylinePath,
   fitUnitPath,
-  interpolatePoint,
 } from "@/systems/shared/pathData";
 import { SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
@@ -29,24 +27,31 @@ import {
 } from "./ids";
 import { noseDrawing } from "./noseDrawing";
 
-const WING: Planform = {
-  leadingRoot: [156, 300],
-  leadingOutboard: [18, 388],
-  tip: [4, 420],
-  trailingOutboard: [24, 412],
-  trailingKink: [108, 396],
-  trailingRoot: [156, 396],
-};
+const LEADING_EDGE_ROOT: Point = [108, 338];
+const LEADING_EDGE_SLOPE = 0.64;
 
-const SLAT_CHORD = 13;
-const SLAT_WIDTH = 10.5;
-const HEATED_SLAT_XS = [32, 45, 58, 71];
+const SLAT_CHORD = 15;
+const SLAT_WIDTH = 11;
+const HEATED_SLAT_XS = [5, 19, 33, 47];
 
 function getLeadingEdgeY(x: number): number {
-  const { leadingRoot, leadingOutboard } = WING;
-  const fraction = (x - leadingRoot[0]) / (leadingOutboard[0] - leadingRoot[0]);
-  return interpolatePoint(leadingRoot, leadingOutboard, fraction)[1];
+  const [rootX, rootY] = LEADING_EDGE_ROOT;
+  return rootY + (rootX - x) * LEADING_EDGE_SLOPE;
 }
+
+const wing = drawArtwork(
+  "airframe",
+  `${createPolylinePath([LEADING_EDGE_ROOT, [-100, getLeadingEdgeY(-100)], [108, 470]])} Z`
+);
+
+/** The forward fuselage, widened to fit the windows. The wing runs off the viewBox. */
+const airframe: ElementDefinition[] = [
+  ...SIDES.flatMap((side) => mirrorForSide(side, [wing])),
+  drawArtwork(
+    "airframe",
+    "M180,6 C208,6 253,62 253,170 L253,470 L107,470 L107,170 C107,62 152,6 180,6 Z"
+  ),
+];
 
 function listSlatCorners(outboardX: number, inboardX: number): Point[] {
   return [
@@ -79,34 +84,32 @@ function drawEngine(side: Side): ElementDefinition[] {
   return mirrorForSide(side, [
     drawArtwork(
       "airframe",
-      fitUnitPath(NACELLE_OUTLINE, createBounds([102, 294], 70, 112))
+      fitUnitPath(NACELLE_OUTLINE, createBounds([68, 306], 62, 118))
     ),
-    // The spinner, fan blades and shaft.
-    drawArtwork(
-      "stroke",
-      "M96,272 Q97,261 102,257 Q107,261 108,272 Z M96,267 L84,261 L84,270 L96,272 M108,267 L120,261 L120,270 L108,272 M100,272 L100,294 M104,272 L104,294"
-    ),
-    drawSurface(engineInlet, parsePoints("71,240 133,240 136,254 68,254"), {
+    drawSurface(engineInlet, parsePoints("41,247 95,247 98,263 38,263"), {
       pathData:
-        "M71,242 Q102,232 133,242 Q135,247 136,254 Q102,244 68,254 Q69,247 71,242 Z",
+        "M41,251 Q68,241 95,251 Q97,257 97.5,264 Q68,255 38.5,264 Q39,257 41,251 Z",
     }),
-    drawLabel("INLET", [61, 248], { anchor: "end", componentId: engineInlet }),
-    drawSymbol("compressor", coreAntiIce, [102, 303], {
-      text: "CORE",
+    drawLabel("INLET", [34, 256], { anchor: "end", componentId: engineInlet }),
+    drawLine([createPair(engineValve, engineInlet)], "68,278 68,256"),
+    drawSymbol("valve", engineValve, [68, 277]),
+    drawLabel("VALVE", [34, 277], { anchor: "end", componentId: engineValve }),
+    drawManualLabel(engineValve, ICE_DETECTION, [68, 236]),
+    drawLine([createPair(engine, engineValve)], "68,305 68,285"),
+    drawSymbol("marker", engine, [68, 305], {
+      text: `${side.letter} ENG`,
       width: 36,
     }),
-    drawSymbol("marker", engine, [102, 325], { text: side.letter }),
-    drawLine([createPair(engine, engineValve)], "102,325 78,284"),
-    drawSymbol("valve", engineValve, [78, 276]),
-    drawLabel("EAI VALVE", [61, 276], {
-      anchor: "end",
-      componentId: engineValve,
+    drawLine([createPair(engine, coreAntiIce)], "68,305 68,328"),
+    drawSymbol("compressor", coreAntiIce, [68, 328], {
+      text: "CORE",
+      direction: "down",
+      width: 40,
+      height: 20,
     }),
-    drawManualLabel(engineValve, ICE_DETECTION, [40, 288]),
-    drawLine([createPair(engineValve, engineInlet)], "78,268 78,246"),
-    drawSymbol("leak", ductLeak, [54, 311]),
-    drawLine(ductLeak, "54,314 78,314"),
-    drawLabel("LEAK", [40, 314], { anchor: "end", componentId: ductLeak }),
+    drawSymbol("leak", ductLeak, [20, 312]),
+    drawLine(ductLeak, "68,292 20,304"),
+    drawLabel("LEAK", [20, 333], { componentId: ductLeak }),
   ]);
 }
 
@@ -115,7 +118,6 @@ function drawWingHeat(side: Side): ElementDefinition[] {
   const apuPair = createPair(apuGenerator, WING_CONTROLLER);
   const onApuPower = { supplyPairs: [apuPair] };
   return mirrorForSide(side, [
-    drawArtwork("airframe", createSlatPath(19)),
     drawSurface(
       wingMats,
       listSlatCorners(
@@ -124,79 +126,68 @@ function drawWingHeat(side: Side): ElementDefinition[] {
       ),
       { pathData: HEATED_SLAT_XS.map(createSlatPath).join(" ") }
     ),
-    drawLabel("MATS", [44, 356], { anchor: "end", componentId: wingMats }),
-    drawLine([createPair(WING_CONTROLLER, wingMats)], "180,374 77,360"),
-    drawSymbol("marker", wingBus, [169, 404], {
+    drawLabel("SLAT\nMATS", [19, 368], { componentId: wingMats }),
+    drawLine([createPair(WING_CONTROLLER, wingMats)], "180,378 56,378"),
+    drawSymbol("marker", wingBus, [166, 411], {
       text: `${side.letter}2`,
       width: 18,
     }),
-    drawLine([createPair(wingBus, WING_CONTROLLER)], "169,404 169,384"),
-    drawSymbol("marker", apuGenerator, [136, 404], {
+    drawLine([createPair(wingBus, WING_CONTROLLER)], "166,411 166,384"),
+    drawSymbol("marker", apuGenerator, [128, 411], {
       text: "APU",
       width: 26,
       visibilityCondition: onApuPower,
     }),
-    drawLine([apuPair], "136,404 136,382 160,382", {
+    drawLine([apuPair], "128,411 128,387 160,387", {
       visibilityCondition: onApuPower,
     }),
-    drawManualLabel(wingMats, WING_AUTO_CONTROL, [124, 364]),
+    drawManualLabel(wingMats, WING_AUTO_CONTROL, [74, 402]),
   ]);
 }
 
 function drawDetectionBranch(side: Side): ElementDefinition[] {
   const { detector, packInlet } = getSideIds(side);
   return mirrorForSide(side, [
-    drawLine([createPair(detector, ICE_DETECTION)], "78,160 78,224 180,224"),
-    drawSymbol("heater", packInlet, [150, 284], {
-      direction: "left",
-      width: 16,
-      height: 28,
-    }),
+    drawLine([createPair(detector, ICE_DETECTION)], "107,208 180,208"),
+    drawSymbol("heater", packInlet, [132, 279], { width: 32 }),
+    drawLabel("PACK\nINLET", [132, 305], { componentId: packInlet }),
     drawLine(
       [createPair(ICE_DETECTION, packInlet)],
-      "180,232 180,258 150,284",
-      { junctions: [[180, 258]] }
+      "180,208 180,279 132,279",
+      {
+        junctions: [[180, 279]],
+      }
     ),
   ]);
 }
 
-const TO_WING_AUTO_CONTROL = [createPair(ICE_DETECTION, WING_AUTO_CONTROL)];
-
 const controllers: ElementDefinition[] = [
-  drawSymbol("marker", VOTED_AIRSPEED, [246, 204], {
+  drawSymbol("computer", ICE_DETECTION, [180, 208], {
+    text: "ICE\nDETECTION",
+    width: 76,
+    height: 30,
+  }),
+  drawSymbol("marker", VOTED_AIRSPEED, [216, 242], {
     text: "AIR DATA",
     width: 52,
   }),
-  drawSymbol("computer", ICE_DETECTION, [180, 232], {
-    text: "ICE\nDETECTION",
-    width: 68,
-    height: 28,
+  drawLine([createPair(VOTED_AIRSPEED, ICE_DETECTION)], "199,242 199,208"),
+  drawLine([createPair(ICE_DETECTION, WING_AUTO_CONTROL)], "180,208 180,330"),
+  drawSymbol("computer", WING_AUTO_CONTROL, [180, 330], {
+    text: "WING\nAUTO",
+    width: 48,
+    height: 30,
   }),
-  drawLine([createPair(VOTED_AIRSPEED, ICE_DETECTION)], "246,204 207,220"),
-  drawLine(TO_WING_AUTO_CONTROL, "180,232 180,269"),
-  drawLabel("PACK\nINLETS", [180, 284]),
-  drawLine(TO_WING_AUTO_CONTROL, "180,299 180,328"),
-  drawSymbol("computer", WING_AUTO_CONTROL, [180, 328], {
-    text: "WAI\nAUTO",
-    width: 44,
-    height: 28,
-  }),
-  drawLine(WING_AUTO_CONTROL, "180,328 180,358"),
-  drawSymbol("computer", WING_CONTROLLER, [180, 372], {
-    text: "WAI\nCTRL",
-    width: 44,
-    height: 28,
+  drawLine(WING_AUTO_CONTROL, "180,330 180,363"),
+  drawSymbol("computer", WING_CONTROLLER, [180, 378], {
+    text: "WING HEAT\nCONTROLLER",
+    width: 76,
+    height: 30,
   }),
 ];
 
 export const drawing: ElementDefinition[] = [
-  ...drawAirframe({
-    noseY: 186,
-    tailY: 600,
-    fuselageHalfWidth: 28,
-    wing: WING,
-  }),
-  drawArtwork("fill", "M168,207 Q180,195 192,207 L191,211 Q180,202 169,211 Z"),
+  ...airframe,
   ...noseDrawing,
   ...SIDES.flatMap(drawEngine),
   ...SIDES.flatMap(drawWingHeat),
@@ -204,7 +195,7 @@ export const drawing: ElementDefinition[] = [
   ...controllers,
   drawArtwork(
     "panel",
-    "M62,421 L298,421 C311,421 311,441 298,441 L62,441 C49,441 49,421 62,421 Z"
+    "M62,426 L298,426 C311,426 311,446 298,446 L62,446 C49,446 49,426 62,426 Z"
   ),
-  drawLabel("ASSUMES FLIGHT IN ICING, SELECTORS IN AUTO", [180, 431]),
+  drawLabel("ASSUMES FLIGHT IN ICING, SELECTORS IN AUTO", [180, 436]),
 ];

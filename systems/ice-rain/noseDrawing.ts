@@ -41,91 +41,117 @@ function drawProbe(id: ComponentId, center: Point): ElementDefinition {
   });
 }
 
-function drawWindows(side: Side): ElementDefinition[] {
-  const {
-    ac115Bus,
-    forwardWindowHeat,
-    backupWindowHeat,
-    sideWindowHeat,
-    wiper,
-  } = getSideIds(side);
-  return mirrorForSide(side, [
-    drawSurface(wiper, parsePoints("171,79 137,72 137,65 163,53 173,74"), {
+interface Supply {
+  busId: ComponentId;
+  text: string;
+}
+
+function getSideSupply(side: Side): Supply {
+  return { busId: getSideIds(side).ac115Bus, text: `${side.letter} 115` };
+}
+
+/** A row of caption, bus marker and supply line that ends at the heater `id`, at `[x, y]`. */
+function drawSupplyRow(
+  id: ComponentId,
+  caption: string,
+  { busId, text }: Supply,
+  [x, y]: Point
+): ElementDefinition[] {
+  return [
+    drawLabel(caption, [x - 52, y], { anchor: "end", componentId: id }),
+    drawSymbol("marker", busId, [x - 31, y], { text, width: 33 }),
+    drawLine([createPair(busId, id)], `${x - 31},${y} ${x},${y}`),
+  ];
+}
+
+function drawWiper(side: Side): ElementDefinition[] {
+  const { wiper } = getSideIds(side);
+  return [
+    drawSurface(wiper, parsePoints("167,62 174,68 144,101 139,97"), {
+      badgePoint: [158, 65],
       pathData:
-        "M138,67 L163,56 L164.5,59.5 L154,64 L170,74 C176,74 174,82 169,79 L150,66 L139.5,70.5 Z",
+        "M167.5,67.5 C165,62 174,61 173,67 Q172,70 168.8,68.8 L159.2,81.2 L160.2,82.2 L143,100 L140.6,97.8 L157.4,79.8 L158.2,80.4 Z",
     }),
+    // The arc that the blade tip sweeps.
+    drawArtwork(
+      "stroke",
+      "M147,102 Q158,109 172,108 M169,105.5 L172,108 L169,110.8",
+      {
+        componentId: wiper,
+        isForeground: true,
+      }
+    ),
+  ];
+}
+
+function drawWindows(side: Side): ElementDefinition[] {
+  const { forwardWindowHeat, backupWindowHeat, sideWindowHeat } =
+    getSideIds(side);
+  return mirrorForSide(side, [
+    // The tap outline excludes the corner under the wiper.
     drawSurface(
       forwardWindowHeat,
-      parsePoints("177,86 177,114 140,123 124,99"),
+      parsePoints("177,75 177,119 143,127 134,108 146,105 171,75"),
       {
-        text: "FWD",
-        pathData: "M177,86 L177,114 Q156,115 140,123 L124,99 Q148,87 177,86 Z",
+        isContainer: true,
+        badgePoint: [147, 118],
+        pathData: "M177,75 L177,119 Q158,119 143,127 L127,92 Q148,76 177,75 Z",
       }
     ),
-    drawLine([createPair(ac115Bus, forwardWindowHeat)], "26,30 26,99 140,99", {
-      junctions: [[26, 99]],
-    }),
+    ...drawSupplyRow(
+      forwardWindowHeat,
+      "WINDSHIELD",
+      getSideSupply(side),
+      [128, 95]
+    ),
+    ...drawWiper(side),
     drawSurface(
       sideWindowHeat,
-      parsePoints("120,104 136,127 124,160 98,154 104,126"),
+      parsePoints("124,98 139,130 139,172 111,168 114,130"),
       {
-        text: "SIDE",
+        isContainer: true,
+        badgePoint: [136, 172],
         pathData:
-          "M120,104 L136,127 Q127,140 125,160 L97,154 Q101,122 120,104 Z",
+          "M123,97 L139,130 Q140,150 139,166 Q138.5,172 132,171 L115,168 Q111,167 111,162 Q112,126 123,97 Z",
       }
     ),
-    drawSymbol("heater", backupWindowHeat, [160, 141]),
-    drawLine(backupWindowHeat, "160,141 160,119"),
+    drawLabel("SIDE", [125.5, 152], { componentId: sideWindowHeat }),
+    drawSymbol("heater", backupWindowHeat, [161.5, 145], { width: 26 }),
+    drawLine(backupWindowHeat, "161.5,145 161.5,121"),
   ]);
 }
 
 function drawProbes(side: Side): ElementDefinition[] {
-  const { ac115Bus, aoaHeat, detector } = getSideIds(side);
+  const { aoaHeat, detector } = getSideIds(side);
   const pitotHeat = getPitotHeatId(side);
+  const supply = getSideSupply(side);
   return mirrorForSide(side, [
-    drawSymbol("marker", ac115Bus, [26, 30], {
-      text: `${side.letter} 115 V`,
-      width: 44,
-    }),
-    drawProbe(pitotHeat, [132, 26]),
-    drawLabel(`${side.letter} PITOT`, [117, 20], {
-      anchor: "end",
-      componentId: pitotHeat,
-    }),
-    drawLine([createPair(ac115Bus, pitotHeat)], "26,30 126,30"),
-    drawSurface(aoaHeat, parsePoints("94,112 90,129 74,133 76,125")),
-    drawLabel("AOA", [68, 114], { anchor: "end", componentId: aoaHeat }),
-    drawSymbol("marker", MAIN_AC, [57, 128], { text: "AC", width: 20 }),
-    drawSymbol("sensor", detector, [78, 160]),
-    drawLabel("ICE DET", [66, 171], { anchor: "end", componentId: detector }),
-    drawLine([createPair(ac115Bus, detector)], "26,30 26,160 78,160"),
+    drawProbe(pitotHeat, [139, 20]),
+    ...drawSupplyRow(pitotHeat, `${side.letter} PITOT`, supply, [132, 22]),
+    drawSurface(aoaHeat, parsePoints("109,130 107,149 92,154 94,145")),
+    ...drawSupplyRow(aoaHeat, "AOA", { busId: MAIN_AC, text: "AC" }, [96, 144]),
+    drawSymbol("sensor", detector, [107, 208]),
+    ...drawSupplyRow(detector, "ICE DET", supply, [97, 208]),
   ]);
 }
 
-const leftBus = getSideIds(LEFT).ac115Bus;
 const centerPitotHeat = getPitotHeatId(CENTER);
 
 export const noseDrawing: ElementDefinition[] = [
-  drawArtwork(
-    "airframe",
-    "M180,4 C216,4 274,76 276,174 Q228,182 180,174 Q132,166 84,174 C86,76 144,4 180,4 Z"
-  ),
   ...SIDES.flatMap(drawWindows),
-  drawSymbol("marker", MAIN_AC, [180, 26], { text: "AC", width: 20 }),
-  drawLabel("WIPERS", [180, 41]),
-  drawLabel("BACKUP", [180, 160]),
-  drawLabel("NOSE, ENLARGED", [126, 182]),
+  drawSymbol("marker", MAIN_AC, [180, 37], { text: "AC", width: 20 }),
+  drawLabel("WIPERS", [180, 53]),
+  drawLabel("BACKUP", [180, 164]),
   ...SIDES.flatMap(drawProbes),
-  drawProbe(TAT_HEAT, [103, 66]),
-  drawLabel("TAT", [88, 60], { anchor: "end", componentId: TAT_HEAT }),
-  drawLine([createPair(leftBus, TAT_HEAT)], "26,30 26,70 97,70", {
-    junctions: [[26, 70]],
-  }),
-  ...mirrorForSide(RIGHT, [drawProbe(centerPitotHeat, [103, 66])]),
-  drawLabel("C PITOT", [276, 55], {
-    anchor: "start",
-    componentId: centerPitotHeat,
-  }),
-  drawSymbol("marker", BACKUP_BUS, [293, 70], { text: "BKUP", width: 34 }),
-  drawLine([createPair(BACKUP_BUS, centerPitotHeat)], "293,70 263,70"),
+  drawProbe(TAT_HEAT, [118, 56]),
+  ...drawSupplyRow(TAT_HEAT, "TAT", getSideSupply(LEFT), [111, 58]),
+  ...mirrorForSide(RIGHT, [
+    drawProbe(centerPitotHeat, [118, 56]),
+    ...drawSupplyRow(
+      centerPitotHeat,
+      "C PITOT",
+      { busId: BACKUP_BUS, text: "BKUP" },
+      [111, 58]
+    ),
+  ]),
 ];

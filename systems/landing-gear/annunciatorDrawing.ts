@@ -59,8 +59,9 @@ export function drawLegPosition(
   return [
     drawSymbol("unit", legId, [x, y], {
       width: 52,
-      height: 32,
+      height: 30,
       isContainer: true,
+      appearance: "neutral",
     }),
     drawLabel(caption, [x, y - 7], { componentId: legId }),
     ...indications.map(([text, appearance, visibilityCondition]) =>
@@ -81,13 +82,13 @@ function drawSelector(
   lowerCaption: string
 ): ElementDefinition[] {
   const positions: [string, number, Condition][] = [
-    [upperCaption, 17, { notFailedIds: [actionId] }],
-    [lowerCaption, 43, { failedIds: [actionId] }],
+    [upperCaption, 16, { notFailedIds: [actionId] }],
+    [lowerCaption, 37, { failedIds: [actionId] }],
   ];
   return [
-    drawArtwork("panel", createRoundedPath([69, 30], 128, 50)),
-    drawSymbol("switch", actionId, [37, 30], { text, width: 52, height: 34 }),
-    drawArtwork("stroke", createRoundedPath([80, 30], 4, 36)),
+    drawArtwork("panel", createRoundedPath([69, 26.5], 128, 44)),
+    drawSymbol("switch", actionId, [37, 26.5], { text, width: 52, height: 32 }),
+    drawArtwork("stroke", createRoundedPath([80, 26.5], 4, 30)),
     ...positions.flatMap(([caption, y, visibilityCondition]) => [
       drawSymbol("switch", actionId, [80, y], {
         width: 18,
@@ -103,24 +104,24 @@ const WHILE_DOORS_OPEN = { visibilityCondition: DOORS_OPEN };
 const WHILE_DOORS_CLOSED = { visibilityCondition: { not: DOORS_OPEN } };
 
 const doors: ElementDefinition[] = [
-  drawSurface(DOORS, parsePoints("154,186 206,186 206,218 154,218"), {
+  drawSurface(DOORS, parsePoints("154,255 206,255 206,283 154,283"), {
     ...WHILE_DOORS_CLOSED,
     text: "DOORS\nCLOSED",
-    pathData: createRoundedPath([180, 202], 52, 32),
+    pathData: createRoundedPath([180, 269], 52, 28),
   }),
   drawArtwork(
     "panel",
-    "M159,186 L201,186 L201,218 L159,218 Z",
+    "M159,255 L201,255 L201,283 L159,283 Z",
     WHILE_DOORS_OPEN
   ),
-  ...["153,182 159,186 159,218 153,222", "207,182 201,186 201,218 207,222"].map(
+  ...["153,251 159,255 159,283 153,287", "207,251 201,255 201,283 207,287"].map(
     (pointList) =>
       drawSurface(DOORS, parsePoints(pointList), {
         ...WHILE_DOORS_OPEN,
-        badgePoint: [205, 183],
+        badgePoint: [209, 254],
       })
   ),
-  drawLabel("DOORS\nOPEN", [180, 202], {
+  drawLabel("DOORS\nOPEN", [180, 269], {
     ...WHILE_DOORS_OPEN,
     appearance: "degraded",
   }),

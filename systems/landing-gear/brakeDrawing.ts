@@ -1,5 +1,10 @@
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
-import { drawLine, drawSymbol, mirrorForSide } from "@/systems/shared/drawing";
+import {
+  drawLabel,
+  drawLine,
+  drawSymbol,
+  mirrorForSide,
+} from "@/systems/shared/drawing";
 import { SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
 import type { ComponentId } from "@/types/condition";
@@ -17,11 +22,12 @@ import {
 } from "./ids";
 
 // One column per wheel pair, with power running upward: supply, controller, brakes.
-export const TRUCK_X = 74;
-const AXLE_YS = [280, 318];
-const CONTROLLER_Y = 358;
-const SUPPLY_Y = 395;
-const TRU_Y = 423;
+const TRUCK_X = 72;
+const AXLE_YS = [257, 295];
+const CONTROLLER_Y = 337;
+const CONTROL_UNIT_Y = 364;
+const SUPPLY_Y = 392;
+const TRU_Y = 419;
 const BATTERY_BUS_Y = 439;
 
 const TRU_TEXTS: Record<ComponentId, string> = {
@@ -39,14 +45,14 @@ function getChannelX(channel: BrakeChannel, offset: number): number {
 function drawWheelPair(channel: BrakeChannel): ElementDefinition[] {
   const { side, controller, wheelNumbers } = channel;
   const columnX = getChannelX(channel, 45);
-  const wheelX = getChannelX(channel, 22);
+  const wheelX = getChannelX(channel, 21);
   return [
     ...wheelNumbers.flatMap((wheelNumber, rowIndex) => [
       drawSymbol(
         "wheel",
         getBrakeId(wheelNumber),
         [wheelX, AXLE_YS[rowIndex]],
-        { text: String(wheelNumber), width: 22 }
+        { text: String(wheelNumber), width: 24, height: 33 }
       ),
       drawLine(
         [createPair(controller, getBrakeId(wheelNumber))],
@@ -54,14 +60,14 @@ function drawWheelPair(channel: BrakeChannel): ElementDefinition[] {
         { junctions: [[columnX, AXLE_YS[1]]] }
       ),
     ]),
-    drawSymbol("computer", controller, [columnX, CONTROLLER_Y], {
-      text: "EBAC",
-      width: 34,
-      height: 20,
+    drawSymbol("motor", controller, [columnX, CONTROLLER_Y], {
+      width: 24,
+      height: 24,
     }),
     drawLine(
       [createPair(getSideIds(side).brakeControlUnit, controller)],
-      `${TRUCK_X},${CONTROLLER_Y} ${columnX},${CONTROLLER_Y}`
+      `${TRUCK_X},${CONTROL_UNIT_Y} ${TRUCK_X},${CONTROLLER_Y} ${columnX},${CONTROLLER_Y}`,
+      { junctions: [[TRUCK_X, CONTROLLER_Y]] }
     ),
   ];
 }
@@ -69,13 +75,13 @@ function drawWheelPair(channel: BrakeChannel): ElementDefinition[] {
 function drawPowerSupply(channel: BrakeChannel): ElementDefinition[] {
   const { side, tru, powerSupply, controller } = channel;
   const columnX = getChannelX(channel, 45);
-  const truX = getChannelX(channel, 27);
-  const batteryX = getChannelX(channel, 54);
+  const truX = getChannelX(channel, 31);
+  const batteryX = getChannelX(channel, 58);
   return [
-    drawSymbol("converter", powerSupply, [getChannelX(channel, 40), SUPPLY_Y], {
-      text: "EBPSU",
+    drawSymbol("converter", powerSupply, [columnX, SUPPLY_Y], {
+      text: "POWER",
       width: 44,
-      height: 20,
+      height: 18,
     }),
     drawLine(
       [createPair(powerSupply, controller)],
@@ -83,7 +89,7 @@ function drawPowerSupply(channel: BrakeChannel): ElementDefinition[] {
     ),
     drawLine(
       [createPair(powerSupply, getSideIds(side).brakeControlUnit)],
-      `${TRUCK_X},${CONTROLLER_Y} ${TRUCK_X},${SUPPLY_Y} ${columnX},${SUPPLY_Y}`,
+      `${TRUCK_X},${CONTROL_UNIT_Y} ${TRUCK_X},${SUPPLY_Y} ${columnX},${SUPPLY_Y}`,
       { junctions: [[TRUCK_X, SUPPLY_Y]] }
     ),
     drawSymbol("marker", tru, [truX, TRU_Y], {
@@ -97,7 +103,7 @@ function drawPowerSupply(channel: BrakeChannel): ElementDefinition[] {
     drawLine(
       [createPair(HOT_BATTERY_BUS, powerSupply)],
       `180,${BATTERY_BUS_Y} ${batteryX},${SUPPLY_Y}`,
-      { junctions: [[TRUCK_X + 54, BATTERY_BUS_Y]] }
+      { junctions: [[TRUCK_X + 58, BATTERY_BUS_Y]] }
     ),
   ];
 }
@@ -108,40 +114,36 @@ function drawSideBrakes(side: Side): ElementDefinition[] {
     drawSymbol(
       "computer",
       getSideIds(side).brakeControlUnit,
-      [TRUCK_X, CONTROLLER_Y],
-      { text: "BSCU", width: 34, height: 20 }
+      [TRUCK_X, CONTROL_UNIT_Y],
+      { text: "CONTROL", width: 58, height: 18 }
     ),
+    drawLabel("DRIVES", [TRUCK_X, CONTROLLER_Y - 10]),
     ...channels.flatMap(drawWheelPair),
     ...channels.flatMap(drawPowerSupply),
   ]);
 }
 
-const CENTER_SYMBOL_SIZE = { width: 68, height: 20 };
+const EVENT_SIZE = { width: 44, height: 28 };
 
 export const brakeDrawing: ElementDefinition[] = [
   ...SIDES.flatMap(drawSideBrakes),
-  drawSymbol("event", TIRE_PRESSURE_LOSS, [180, AXLE_YS[0]], {
-    ...CENTER_SYMBOL_SIZE,
-    text: "TIRE PRESS",
+  drawSymbol("event", TIRE_PRESSURE_LOSS, [154, 310], {
+    ...EVENT_SIZE,
+    text: "TIRE\nPRESS",
   }),
-  drawSymbol("event", BRAKE_OVERHEAT, [180, AXLE_YS[1]], {
-    ...CENTER_SYMBOL_SIZE,
-    text: "HOT BRAKE",
+  drawSymbol("event", BRAKE_OVERHEAT, [206, 310], {
+    ...EVENT_SIZE,
+    text: "HOT\nBRAKE",
   }),
-  drawSymbol("computer", ANTISKID, [180, CONTROLLER_Y], {
-    ...CENTER_SYMBOL_SIZE,
+  drawSymbol("unit", ANTISKID, [180, 349], {
+    width: 58,
+    height: 18,
     text: "ANTISKID",
   }),
-  drawSymbol("computer", AUTOBRAKE, [180, SUPPLY_Y], {
-    ...CENTER_SYMBOL_SIZE,
-    text: "AUTOBRAKE",
-  }),
-  drawLine(
-    [createPair(ANTISKID, AUTOBRAKE)],
-    `180,${CONTROLLER_Y} 180,${SUPPLY_Y}`
-  ),
-  drawSymbol("marker", INERTIAL_DATA, [180, 420], { text: "IRS", width: 24 }),
-  drawLine([createPair(INERTIAL_DATA, AUTOBRAKE)], `180,420 180,${SUPPLY_Y}`),
+  drawLine([createPair(ANTISKID, AUTOBRAKE)], "180,349 180,387"),
+  drawSymbol("unit", AUTOBRAKE, [180, 387], { width: 44, text: "AUTO\nBRAKE" }),
+  drawSymbol("marker", INERTIAL_DATA, [180, TRU_Y], { text: "IRS", width: 24 }),
+  drawLine([createPair(INERTIAL_DATA, AUTOBRAKE)], `180,${TRU_Y} 180,387`),
   drawSymbol("marker", HOT_BATTERY_BUS, [180, BATTERY_BUS_Y], {
     text: "HOT BATT",
     width: 56,

@@ -15,14 +15,17 @@ export const landingGear = defineSystem({
     "1 to 8": "Wheel brakes: 1 to 4 in the front row, 5 to 8 in the rear",
     "1 BRACE": "The leg is down, but only one of its two braces is locked",
     ALTN: "Alternate",
-    "C HYD": "Center hydraulic system",
+    C: "Center hydraulic system",
     "CCR L, CCR R":
       "Common computing resource cabinets. Either one runs normal extension and the autobrake",
     "DN, NORM": "Down, normal",
-    "DRAG, SIDE": "The two braces that lock a main leg down",
-    BSCU: "Brake system control unit",
-    EBAC: "Electric brake actuator controller",
-    EBPSU: "Electric brake power supply unit",
+    "DRAG BRACE, SIDE BRACE":
+      "The two braces that lock a main leg down, drawn on opposite sides for clarity",
+    CONTROL:
+      "Brake system control unit (BSCU), which commands the four brakes of one leg",
+    DRIVES:
+      "Electric brake actuator controllers (EBAC), marked M. Each works two brakes",
+    POWER: "Electric brake power supply unit (EBPSU)",
     "HOT BATT": "Hot battery bus",
     IRS: "Inertial reference system",
     ISLN: "Nose gear isolation valve",
