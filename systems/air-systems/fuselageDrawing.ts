@@ -1,4 +1,4 @@
-import { INSTRUMENT_BUS_IDS } from "@/systems/shared/conditions";
+import { drawLostInstrumentBus } from "@/systems/navigation/busMarkers";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -9,6 +9,7 @@ import {
   parsePoints,
 } from "@/systems/shared/drawing";
 import { createBounds, fitUnitPath } from "@/systems/shared/pathData";
+import { LEFT, RIGHT } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
 import type { Point } from "@/types/drawing";
 import {
@@ -95,7 +96,7 @@ const mainDeck: ElementDefinition[] = [
       "M25,72 Q22,72 25,70 C40,59 57,52 86,52 Q91,52 91,57 L91,67 Q91,72 86,72 Z",
     isContainer: true,
   }),
-  drawLabel("FLT DECK", [63, 65], { componentId: FLIGHT_DECK_ZONE }),
+  drawLabel("FLT DECK", [65, 65], { componentId: FLIGHT_DECK_ZONE }),
   drawSymbol("unit", CABIN_ZONE, [196, 62], {
     width: CABIN_ZONE_NAMES.length * CABIN_ZONE_WIDTH,
     height: 20,
@@ -121,12 +122,10 @@ const lowerDeck: ElementDefinition[] = [
     pathData:
       "M245,79 L276,79 Q281,79 281,84 L281,86 Q281,91 276,92 Q262,95 245,95 Q239,95 239,89 L239,85 Q239,79 245,79 Z",
   }),
-  drawLabel("HEAT", [110, 108], { componentId: FORWARD_CARGO_HEAT }),
-  drawLabel("HEAT", [260, 108], { componentId: BULK_CARGO_HEAT }),
+  drawLabel("HEAT", [110, 107], { componentId: FORWARD_CARGO_HEAT }),
+  drawLabel("HEAT", [260, 107], { componentId: BULK_CARGO_HEAT }),
   ...drawOutflowValve(AFT, [304, 92]),
 ];
-
-const [CAPTAIN_BUS, FIRST_OFFICER_BUS] = INSTRUMENT_BUS_IDS;
 
 const pressureControl: ElementDefinition[] = [
   drawSymbol("unit", PRESSURIZATION, [55, 15], {
@@ -143,8 +142,8 @@ const pressureControl: ElementDefinition[] = [
     width: 54,
     height: 18,
   }),
-  drawSymbol("marker", CAPTAIN_BUS, [21, 35], { text: "CAPT", width: 31 }),
-  drawSymbol("marker", FIRST_OFFICER_BUS, [52, 35], { text: "F/O", width: 23 }),
+  drawLostInstrumentBus(LEFT, [21, 35]),
+  drawLostInstrumentBus(RIGHT, [52, 35]),
   drawSymbol("checkValve", POSITIVE_RELIEF_VALVE, [146, 41]),
   drawSymbol("checkValve", NEGATIVE_RELIEF_VALVE, [161, 41], {
     direction: "down",

@@ -19,13 +19,14 @@ export const airSystems = defineSystem({
     ATRU: "Auto-transformer rectifier unit, a compressor’s liquid-cooled ±270 Vdc supply",
     CAC: "Cabin air compressor",
     "CAPT, F/O":
-      "The captain’s and first officer’s instrument buses. Either powers the outflow and override valves",
+      "The captain’s and first officer’s instrument buses, shown when lost. Either powers the outflow and override valves",
     "FAN 1, FAN 2": "Primary and backup equipment cooling fans",
     "FLT DECK": "Flight deck",
     "FWD CARGO, AFT, BULK":
       "Forward, aft and bulk cargo holds. HEAT marks the two heated holds",
+    "L, R": "Left, right",
     "L1 to R2":
-      "Beside a coolant pump: its name and the main AC bus that drives it",
+      "A compressor and its ATRU. Beside a coolant pump: its name and the main AC bus that drives it",
     LOOP: "Liquid cooling loop for the large motor controllers",
     MANUAL: "Manual control of the outflow valves",
     OUTFLOW: "Outflow valve, forward (FWD) or aft",

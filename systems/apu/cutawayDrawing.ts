@@ -85,12 +85,16 @@ const inlet: ElementDefinition[] = [
     "M84,110 L126,113 Q122,140 124,172 L98,172 Q100,134 84,110 Z"
   ),
   drawSurface(INLET_DOOR, parsePoints("82,106 128,109 128,117 82,114"), {
+    badgePoint: [82, 106],
     visibilityCondition: { not: DOOR_OPEN },
   }),
   drawSurface(INLET_DOOR, parsePoints("89,88 130,109 126,116 85,95"), {
     visibilityCondition: DOOR_OPEN,
   }),
-  drawLabel("INLET DOOR", [77, 99], { anchor: "end", componentId: INLET_DOOR }),
+  drawLabel("INLET\nDOOR", [136, 101], {
+    anchor: "start",
+    componentId: INLET_DOOR,
+  }),
   drawArtwork(
     "stroke",
     "M102,132 L109,138 L116,132 M103,143 L110,149 L117,143 M104,154 L111,160 L118,154",

@@ -14,8 +14,15 @@ import {
   APU_FIRE_SWITCH,
 } from "@/systems/fire-protection/ids";
 import { getSideIds as getFuelIds } from "@/systems/fuel/ids";
+import { drawLostSupply } from "@/systems/navigation/busMarkers";
+import { createPanelPath } from "@/systems/navigation/instrumentArtwork";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
-import { drawLabel, drawLine, drawSymbol } from "@/systems/shared/drawing";
+import {
+  drawArtwork,
+  drawLabel,
+  drawLine,
+  drawSymbol,
+} from "@/systems/shared/drawing";
 import { LEFT, RIGHT, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
 import type { ComponentId } from "@/types/condition";
@@ -121,8 +128,9 @@ const startPower: ElementDefinition[] = [
   }),
   drawLine(
     CHANNELS.map(({ generator }) => createPair(generator, START_SYSTEM)),
-    "88,328 42,328"
+    "84,328 42,328"
   ),
+  drawArtwork("airframe", createPanelPath([111, UPPER_ROW_Y], 53, 42, 8)),
   ...CHANNELS.map(({ name, side, generator }, index) =>
     drawSymbol(
       "marker",
@@ -131,7 +139,7 @@ const startPower: ElementDefinition[] = [
       { text: name, width: 19 }
     )
   ),
-  drawLabel("ENG GENS", [111, 353]),
+  drawLabel("ENG GENS", [111, 358]),
   drawLine([createPair(START_POWER_UNIT, START_SYSTEM)], "42,378 42,328"),
   drawSymbol("converter", START_POWER_UNIT, [42, MIDDLE_ROW_Y], {
     text: "SPU",
@@ -156,8 +164,8 @@ const fuelFeed: ElementDefinition[] = [
   }),
   drawLine([createPair(APU_FUEL_VALVE, FUEL_MODULE)], "180,328 180,262"),
   drawSymbol("valve", APU_FUEL_VALVE, [180, UPPER_ROW_Y]),
-  drawCaption(APU_FUEL_VALVE, "VALVE", [196, 321]),
-  drawSymbol("marker", CAPTAIN_BUS, [211, 335], { text: "CAPT", width: 31 }),
+  drawCaption(APU_FUEL_VALVE, "VALVE", [196, UPPER_ROW_Y]),
+  drawLostSupply(CAPTAIN_BUS, "CAPT", [211, 342], 31),
   drawLine([createPair(LEFT_MANIFOLD, APU_FUEL_VALVE)], "180,328 180,378"),
   drawSymbol("bus", LEFT_MANIFOLD, [180, MIDDLE_ROW_Y], {
     text: "L MANIFOLD",
@@ -170,8 +178,8 @@ const fuelFeed: ElementDefinition[] = [
     { junctions: [[180, 353]] }
   ),
   drawSymbol("pump", DC_FUEL_PUMP, [242, MIDDLE_ROW_Y]),
-  drawCaption(DC_FUEL_PUMP, "DC PUMP", [263, 371]),
-  drawSymbol("marker", CAPTAIN_BUS, [278, 385], { text: "CAPT", width: 31 }),
+  drawCaption(DC_FUEL_PUMP, "DC PUMP", [263, MIDDLE_ROW_Y]),
+  drawLostSupply(CAPTAIN_BUS, "CAPT", [278, 392], 31),
   drawLine([createPair(LEFT_TANK, DC_FUEL_PUMP)], "180,428 242,378"),
   drawSymbol("reservoir", LEFT_TANK, [180, LOWER_ROW_Y], {
     text: "L MAIN",
@@ -191,11 +199,11 @@ const extinguishing: ElementDefinition[] = [
     visibilityCondition: APU_AGENT_DELIVERED,
   }),
   drawSymbol("bottle", APU_BOTTLE, [322, UPPER_ROW_Y]),
-  drawLabel("BOTTLE", [300, 321], { anchor: "end", componentId: APU_BOTTLE }),
-  drawSymbol("marker", HOT_BATTERY_BUS, [274, 335], {
-    text: "HOT BATT",
-    width: 54,
+  drawLabel("BOTTLE", [300, UPPER_ROW_Y], {
+    anchor: "end",
+    componentId: APU_BOTTLE,
   }),
+  drawLostSupply(HOT_BATTERY_BUS, "HOT BATT", [274, 342], 54),
   drawLine(APU_FIRE_SWITCH, "322,428 322,348"),
   drawSymbol("switch", APU_FIRE_SWITCH, [322, LOWER_ROW_Y], {
     text: "FIRE SW",

@@ -76,7 +76,7 @@ function drawComputer(position: Position, index: number): ElementDefinition[] {
   const x = AUTOPILOT_X + (index - 1) * COLUMN_SPACING;
   return [
     drawLine(
-      [createPair(MCP, BASIC_MODES)],
+      [createPair(id, BASIC_MODES)],
       `${AUTOPILOT_X},200 ${AUTOPILOT_X},${INPUT_Y} ${x},222`,
       { junctions: [[AUTOPILOT_X, INPUT_Y]] }
     ),

@@ -7,6 +7,7 @@ import { matchEngineFireBurning } from "@/systems/fire-protection/conditions";
 import { drawSwitch } from "@/systems/fire-protection/drawingHelpers";
 import { getSideIds as getFireIds } from "@/systems/fire-protection/ids";
 import { getSideIds as getFuelIds } from "@/systems/fuel/ids";
+import { drawLostSupply } from "@/systems/navigation/busMarkers";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawLabel,
@@ -35,6 +36,11 @@ const EEC_Y = 396;
 const SWITCH_Y = 435;
 const ACCESSORY_SIZE = { width: 26, height: 26 };
 
+/** Includes the gearbox caption, and stays clear of the accessory captions. */
+const GEARBOX_TAP_OUTLINE = parsePoints(
+  "4,316 82,316 88,277 114,277 114,304 160,304 160,330 4,330"
+);
+
 function drawReverserSupply(side: Side): ElementDefinition[] {
   const { reverser } = getSideIds(side);
   const hydraulicSystem = `hydraulic.system.${side.id}`;
@@ -57,11 +63,7 @@ function drawIgniter(
   return [
     drawSymbol("igniter", igniter, [x, 158]),
     drawLabel(`IGN ${igniterNumber}`, [x, 177], { componentId: igniter }),
-    drawSymbol("marker", bus, [x, 191], {
-      text: bus === CAPTAIN_BUS ? "CAPT" : "F/O",
-      width: 29,
-      visibilityCondition: { all: [bus] },
-    }),
+    drawLostSupply(bus, bus === CAPTAIN_BUS ? "CAPT" : "F/O", [x, 191], 29),
   ];
 }
 
@@ -104,7 +106,7 @@ function drawOilSystem(side: Side): ElementDefinition[] {
   const oilFlow = [createPair(engine, oilPump)];
   return [
     drawSymbol("pump", oilPump, [OIL_X, GEARBOX_Y], ACCESSORY_SIZE),
-    drawLabel("OIL\nPUMP", [OIL_X, 359], { componentId: oilPump }),
+    drawLabel("OIL\nPUMP", [OIL_X, 356], { componentId: oilPump }),
     drawLine(oilFlow, "22,323 22,295"),
     drawSymbol("filter", oilFilter, [OIL_X, FILTER_Y], {
       badgePoint: [13, 274],
@@ -129,7 +131,7 @@ function drawGearbox(side: Side): ElementDefinition[] {
   const { engine, gearbox, starter, pma } = getSideIds(side);
   return [
     drawLine([createPair(engine, gearbox)], "82,220 82,304"),
-    drawSurface(gearbox, parsePoints("4,304 160,304 160,342 4,342"), {
+    drawSurface(gearbox, GEARBOX_TAP_OUTLINE, {
       isContainer: true,
       badgePoint: [124, 304],
       pathData:
@@ -140,14 +142,14 @@ function drawGearbox(side: Side): ElementDefinition[] {
       componentId: gearbox,
     }),
     drawSymbol("motor", starter, [62, GEARBOX_Y], ACCESSORY_SIZE),
-    drawLabel("START", [62, 353], { componentId: starter }),
+    drawLabel("START", [62, 351], { componentId: starter }),
     ...CHANNELS.filter((channel) => channel.side === side).map(
       ({ name, generator }) =>
-        drawSymbol(
-          "marker",
+        drawLostSupply(
           generator,
+          name,
           [name === "L1" || name === "R2" ? 52 : 73, 368],
-          { text: name, width: 18, visibilityCondition: { all: [generator] } }
+          18
         )
     ),
     drawSymbol("generator", pma, [102, GEARBOX_Y], {
@@ -170,6 +172,7 @@ function drawEec(side: Side): ElementDefinition[] {
     drawSymbol("unit", eec, [62, EEC_Y], {
       width: 116,
       height: 32,
+      badgePoint: [84.5, 412],
       isContainer: true,
     }),
     drawLabel("EEC", [84.5, EEC_Y], { componentId: eec }),

@@ -15,7 +15,6 @@ export const engines = defineSystem({
     "CAPT, F/O":
       "The captain’s or first officer’s instrument bus, which powers that igniter. Shown when lost",
     "EEC A, B": "The electronic engine control and its two channels",
-    ENG: "Engine",
     FEED: "Tank pump pressure in that side’s fuel manifold",
     "FIRE SW": "Engine fire switch",
     FMU: "Fuel metering unit",
@@ -23,11 +22,12 @@ export const engines = defineSystem({
     "HYD L, R": "The hydraulic system that moves that reverser",
     IGN: "Igniter",
     "L 115, R 115": "The 115 Vac bus that backs up that EEC",
+    "L ENG, R ENG": "Left and right engine",
     "L1 to R2":
       "The engine’s generators, which are also its starters. Shown when lost",
     PMA: "Permanent magnet alternator, the EEC’s own power",
     REV: "Thrust reverser sleeve",
-    START: "Starters",
+    START: "Starter motors (M)",
     SUCTION: "The engine draws its fuel without tank pump pressure",
   },
   components,

@@ -151,7 +151,7 @@ function drawSpoilers(side: Side): ElementDefinition[] {
     return [
       drawSurface(id, outline, {
         text: String(panelNumber),
-        badgePoint: [x, top - 1],
+        badgePoint: [x, top - 3],
       }),
       ...drawActuators(id, center, y + SPOILER_MARKER_OFFSET, side),
       drawAceFlag(id, "ACE", [x, y + aceOffset]),
@@ -199,7 +199,7 @@ function drawStabilizerChannel(side: Side, index: number): ElementDefinition[] {
     drawLabel("ACE", [136, 324], {
       anchor: "end",
       appearance: "failed",
-      visibilityCondition: { all: aceKeys.map(getAceId) },
+      visibilityCondition: { all: [id, ...aceKeys.map(getAceId)] },
     }),
     drawLine([createPair(id, STABILIZER)], "148,311 148,350"),
   ]);

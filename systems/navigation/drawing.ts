@@ -39,17 +39,13 @@ import {
   WEATHER_RADAR,
 } from "./ids";
 import { createPanelPath } from "./instrumentArtwork";
-import {
-  ANTENNA_SIZE,
-  OUTPUT_X,
-  OUTPUT_Y,
-  sensorDrawing,
-} from "./sensorDrawing";
+import { OUTPUT_X, OUTPUT_Y, sensorDrawing } from "./sensorDrawing";
 
 // Data flows upward: sensors, voted outputs, the two CCRs, then the displays.
 const NETWORK_Y = 174;
 const NETWORK_LEFT_X = 75;
 const NETWORK_RIGHT_X = 285;
+const ANTENNA_SIZE = { width: 22, height: 22 };
 const RADIO_Y = 420;
 const RADIO_CAPTION_Y = 440;
 

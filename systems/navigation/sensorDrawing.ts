@@ -53,7 +53,6 @@ export const OUTPUT_X = {
   inertial: 264,
   backupAltitude: 327,
 } as const;
-export const ANTENNA_SIZE = { width: 22, height: 22 };
 
 const AIR_DATA_X = { left: 28, center: 88, right: 148 } as const;
 const TRUNK_OFFSET = 30;
@@ -62,6 +61,8 @@ const UPPER_ROW_Y = 240;
 const LOWER_ROW_Y = 285;
 const GPS_JUNCTION_Y = 319;
 const BOTTOM_ROW_Y = 344;
+const RECEIVER_Y = 348;
+const RECEIVER_SIZE = { width: 31, height: 22 };
 const INERTIAL_X = OUTPUT_X.inertial;
 
 // A vane trailing from its round base plate, relative to the center of the plate.
@@ -236,20 +237,24 @@ function drawReceiver(side: Side): ElementDefinition[] {
       height: 57,
       isContainer: true,
     }),
-    drawLabel(`${side.letter} INR`, [x, 377], { componentId: inr }),
+    drawLabel(`${side.letter} INR`, [x, 373], { componentId: inr }),
     drawLostSupply(
       `flight-control.cabinet.${cabinetKey}`,
       cabinetKey.toUpperCase(),
-      [x + 28, 383],
+      [x + 28, 373],
       20
     ),
-    drawSymbol("antenna", gps, [gpsX, BOTTOM_ROW_Y], ANTENNA_SIZE),
-    drawLabel("GPS", [gpsX, 363], { componentId: gps }),
-    drawSymbol("antenna", ils, [ilsX, BOTTOM_ROW_Y], ANTENNA_SIZE),
-    drawLabel("ILS", [ilsX, 363], { componentId: ils }),
+    drawSymbol("unit", gps, [gpsX, RECEIVER_Y], {
+      ...RECEIVER_SIZE,
+      text: "GPS",
+    }),
+    drawSymbol("unit", ils, [ilsX, RECEIVER_Y], {
+      ...RECEIVER_SIZE,
+      text: "ILS",
+    }),
     drawLine(
       [createGpsPair(side)],
-      `${INERTIAL_X},${GPS_JUNCTION_Y} ${gpsX},${BOTTOM_ROW_Y}`,
+      `${INERTIAL_X},${GPS_JUNCTION_Y} ${gpsX},${RECEIVER_Y}`,
       { junctions: [[INERTIAL_X, GPS_JUNCTION_Y]] }
     ),
   ];

@@ -1,3 +1,4 @@
+import { drawLostSupply } from "@/systems/navigation/busMarkers";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -181,9 +182,8 @@ function drawProtection(
   });
 }
 
-/** UP is set apart, so that the handle there leaves the next detent in view. */
 function getDetentY(detent: string): number {
-  return detent === "UP" ? 302 : 308 + DETENTS.indexOf(detent) * 11;
+  return 302 + DETENTS.indexOf(detent) * 11.5;
 }
 
 function drawLeverHandle(
@@ -192,10 +192,10 @@ function drawLeverHandle(
 ): ElementDefinition[] {
   const y = getDetentY(detent);
   return [
-    drawSymbol("unit", LEVER, [63, y], {
+    drawSymbol("unit", LEVER, [62, y], {
       text: "LEVER",
       width: 38,
-      height: 16,
+      height: 20,
       visibilityCondition,
     }),
     drawLine(LEVER, `35,${y} 108,351 139,351`, {
@@ -219,7 +219,7 @@ const annunciations: ElementDefinition[] = [
 
 const leverQuadrant: ElementDefinition[] = [
   drawBackplate({ left: 4, top: 286, right: 86, bottom: 446 }),
-  drawArtwork("airframe", "M32,298 Q35,294 38,298 L38,410 Q35,414 32,410 Z"),
+  drawArtwork("airframe", "M32,298 Q35,294 38,298 L38,409 Q35,413 32,409 Z"),
   drawArtwork(
     "stroke",
     DETENTS.map(getDetentY)
@@ -244,11 +244,7 @@ const electronics: ElementDefinition[] = [
   }),
   drawLine([createPair(ELECTRONICS, LEVER_CONTROL)], "180,351 180,326"),
   ...ACE_MARKERS.map(({ id, text, center }) =>
-    drawSymbol("marker", id, center, {
-      text,
-      width: 40,
-      visibilityCondition: { all: [id] },
-    })
+    drawLostSupply(id, text, center, 40)
   ),
 ];
 
