@@ -145,7 +145,7 @@ export const drawing: ElementDefinition[] = [
     width: 58,
     height: 20,
   }),
-  drawLine(APU, "180,22 180,46"),
+  drawLine(APU, "180,32 180,46"),
   drawSymbol("apu", APU, [180, 62], { text: "APU" }),
   ...drawChannel(L1, OUTER_X),
   ...drawChannel(L2, INNER_X),
