@@ -34,6 +34,12 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: Colors.background },
 };
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, which would take over a pan on the drawing.
+  fullScreenGestureEnabled: false,
+};
+
 const SHEET_ROUTES = [
   "cards",
   "consequences",
@@ -71,7 +77,7 @@ export default function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={THEME}>
       <StatusBar style="light" />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="index" />
         {SHEET_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />

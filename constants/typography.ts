@@ -27,6 +27,12 @@ export const Typography = {
     lineHeight: 19,
     letterSpacing: 0.4,
   },
+  eicasLarge: {
+    fontFamily: FontFamily.semibold,
+    fontSize: 16,
+    lineHeight: 23,
+    letterSpacing: 0.5,
+  },
 } as const;
 
 export type TextVariant = keyof typeof Typography;

@@ -2,12 +2,6 @@ import type { Bounds, LineElement, Point } from "@/types/drawing";
 
 export type Segment = readonly [Point, Point];
 
-/** Font size of the text inside a shape. Also the smallest size of a label. */
-export const SHAPE_FONT_SIZE = 10;
-
-/** Distance between text lines, as a multiple of the font size. */
-export const LINE_HEIGHT_RATIO = 1.15;
-
 export function getBounds(points: readonly Point[]): Bounds {
   const xValues = points.map(([x]) => x);
   const yValues = points.map(([, y]) => y);

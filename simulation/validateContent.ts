@@ -3,11 +3,8 @@ import type { Condition } from "@/types/condition";
 import type { AircraftContent, Scenario, SystemCard } from "@/types/content";
 import type { LineElement } from "@/types/drawing";
 import { listConditionIds, listSourceIds } from "./references";
-import {
-  describeElement,
-  type MeasureText,
-  validateLayout,
-} from "./validation/validateLayout";
+import type { MeasureText } from "./textLayout";
+import { describeElement, validateLayout } from "./validation/validateLayout";
 
 /** The narrowest banner text on a phone, in multiples of its font size. */
 const BANNER_WIDTH = 21;

@@ -4,6 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Chip } from "@/components/ui/Chip";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Colors } from "@/constants/colors";
+import type { TextVariant } from "@/constants/typography";
 import type { AlertDef } from "@/types/content";
 import { describeLines } from "@/utils/alertText";
 import { openRoute, type QuizParameter } from "@/utils/navigation";
@@ -18,6 +19,7 @@ interface EicasLinesProps {
   lines: readonly AlertDef[];
   quiz: QuizParameter;
   rowCount: number;
+  variant: TextVariant;
 }
 
 function countVisibleLines(
@@ -39,6 +41,7 @@ export function EicasLines({
   rowCount,
   columnCount,
   quiz,
+  variant,
 }: EicasLinesProps): ReactNode {
   if (lines.length === 0) {
     return (
@@ -73,7 +76,7 @@ export function EicasLines({
       {columnStarts.map((startIndex) => (
         <View key={startIndex} style={styles.column}>
           {visibleLines.slice(startIndex, startIndex + rowCount).map((line) => (
-            <EicasLine key={line.id} line={line} />
+            <EicasLine key={line.id} line={line} variant={variant} />
           ))}
         </View>
       ))}

@@ -34,6 +34,7 @@ export function EicasPanel({
   const isTall = isTablet && isLandscape;
   const areLampsOnTop = isTall || hasLargeText;
   const rowCount = isTall ? SIDE_PANEL_ROW_COUNT : ROW_COUNT;
+  const variant = isTablet ? "eicasLarge" : "eicas";
   const litLampIds = listLitLampIds(lines, canceledLampIds);
   return (
     <View style={[styles.panel, !areLampsOnTop && styles.row]}>
@@ -52,7 +53,7 @@ export function EicasPanel({
           !areLampsOnTop && styles.field,
           {
             minHeight:
-              rowCount * Math.ceil(Typography.eicas.lineHeight * fontScale),
+              rowCount * Math.ceil(Typography[variant].lineHeight * fontScale),
           },
         ]}
       >
@@ -62,6 +63,7 @@ export function EicasPanel({
           lines={lines}
           quiz={quiz}
           rowCount={rowCount}
+          variant={variant}
         />
       </View>
     </View>

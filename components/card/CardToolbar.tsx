@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { SpringPressable } from "@/components/ui/SpringPressable";
@@ -45,6 +45,7 @@ function ToolbarButton({
   );
 }
 
+/** It scrolls sideways only when large text makes it wider than the screen. */
 export function CardToolbar({
   card,
   zoom,
@@ -60,7 +61,11 @@ export function CardToolbar({
     ({ state }) => state.failedIds.length > 0
   );
   return (
-    <View style={styles.toolbar}>
+    <ScrollView
+      alwaysBounceHorizontal={false}
+      contentContainerStyle={styles.toolbar}
+      horizontal
+    >
       <ToolbarButton
         iconName="grid-outline"
         isEnabled
@@ -93,14 +98,13 @@ export function CardToolbar({
         label="Fit"
         onPress={zoom.fitDrawing}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: {
-    flexDirection: "row",
-    flexWrap: "wrap",
+    flexGrow: 1,
     paddingVertical: Spacing.xs,
   },
   button: {
@@ -108,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    minWidth: 64,
+    minWidth: 56,
     padding: Spacing.xs,
   },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { EicasPanel } from "@/components/alerts/EicasPanel";
 import { SummaryBanner } from "@/components/card/SummaryBanner";
+import { LandingSection } from "@/components/consequences/LandingSection";
 import { DrawingScreen } from "@/components/schematic/DrawingScreen";
 import { ZoomableSchematic } from "@/components/schematic/ZoomableSchematic";
 import { AppText } from "@/components/ui/AppText";
@@ -12,6 +13,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Colors } from "@/constants/colors";
 import { Spacing } from "@/constants/layout";
 import { aircraft } from "@/data/aircraft";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import { useZoom } from "@/hooks/useZoom";
 import { evaluateAircraft } from "@/simulation/evaluateAircraft";
 import { getCard } from "@/simulation/lookup";
@@ -65,6 +67,7 @@ export function QuestionScreen({
 }): ReactNode {
   const { isRevealed, results, questions } = round;
   const zoom = useZoom();
+  const { isTablet, isLandscape } = useWindowLayout();
   const [canceledLampIds, setCanceledLampIds] = useState<LampId[]>([]);
   const card = getCard(aircraft, scenario.primaryCardId);
   const state = isRevealed
@@ -87,15 +90,18 @@ export function QuestionScreen({
       controls={<QuestionControls round={round} />}
       details={
         isRevealed && (
-          <EicasPanel
-            canceledLampIds={canceledLampIds}
-            isAlertingAvailable={state.isAlertingAvailable}
-            lines={state.alerts}
-            onCancelLamp={(lampId) =>
-              setCanceledLampIds([...canceledLampIds, lampId])
-            }
-            quiz={quiz}
-          />
+          <>
+            <EicasPanel
+              canceledLampIds={canceledLampIds}
+              isAlertingAvailable={state.isAlertingAvailable}
+              lines={state.alerts}
+              onCancelLamp={(lampId) =>
+                setCanceledLampIds([...canceledLampIds, lampId])
+              }
+              quiz={quiz}
+            />
+            {isTablet && isLandscape && <LandingSection state={state} />}
+          </>
         )
       }
       drawing={
@@ -159,6 +165,7 @@ export function QuestionScreen({
           {isRevealed && <SummaryBanner quiz={quiz} summary={state.summary} />}
         </>
       }
+      prefersSideIntro
     />
   );
 }

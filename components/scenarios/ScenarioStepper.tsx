@@ -7,6 +7,7 @@ import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Colors } from "@/constants/colors";
 import { Spacing } from "@/constants/layout";
 import { useGuidedStep } from "@/hooks/useGuidedStep";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import { applyStep, closeGuide } from "@/store/aircraftStore";
 import type { ScenarioStep } from "@/types/content";
 import { ignoreDoubleTap } from "@/utils/ignoreDoubleTap";
@@ -31,6 +32,7 @@ function StepButton({ step, ...buttonProps }: StepButtonProps): ReactNode {
 
 export function ScenarioStepper(): ReactNode {
   const guidedStep = useGuidedStep();
+  const { hasLargeText } = useWindowLayout();
   if (!guidedStep) {
     return null;
   }
@@ -49,7 +51,7 @@ export function ScenarioStepper(): ReactNode {
       >
         <AppText color={Colors.mutedText} variant="label">
           {caption}
-          {isOnStep && (
+          {isOnStep && !hasLargeText && (
             <AppText color={Colors.accent} variant="label">
               {"  ·  Read why"}
             </AppText>

@@ -5,6 +5,9 @@ import { Colors } from "@/constants/colors";
 import { Spacing } from "@/constants/layout";
 import { useWindowLayout } from "@/hooks/useWindowLayout";
 
+const SIDE_PANEL_WIDTH = 400;
+const PANEL_LIMIT = "56%";
+
 interface DrawingScreenProps {
   /** Always in view, at the bottom. */
   controls: ReactNode;
@@ -14,18 +17,23 @@ interface DrawingScreenProps {
   header: ReactNode;
   /** Above the drawing where there is room, otherwise above `details`. */
   intro: ReactNode;
+  /** Moves `intro` to the side panel on a tablet in landscape too. */
+  prefersSideIntro?: boolean;
 }
 
-/** The layout of the Card and of a quiz question. With large text, all text scrolls in a panel under the drawing. */
+/** The layout of the Card and of a quiz question. Text that outgrows its panel scrolls there. */
 export function DrawingScreen({
   header,
   intro,
   drawing,
   details,
   controls,
+  prefersSideIntro,
 }: DrawingScreenProps): ReactNode {
-  const { isLandscape, isTablet, hasLargeText } = useWindowLayout();
-  const isIntroInPanel = !isTablet && (isLandscape || hasLargeText);
+  const { isLandscape, isTablet, hasLargeText, fontScale } = useWindowLayout();
+  const isIntroInPanel = isTablet
+    ? isLandscape && prefersSideIntro
+    : isLandscape || hasLargeText;
   const isHeaderInPanel = !isTablet && isLandscape;
   return (
     <SafeAreaView style={styles.screen}>
@@ -36,7 +44,11 @@ export function DrawingScreen({
           <View style={styles.drawing}>{drawing}</View>
         </View>
         <View
-          style={[isLandscape && styles.sidePanel, hasLargeText && styles.fill]}
+          style={[
+            isLandscape
+              ? { width: SIDE_PANEL_WIDTH * fontScale, maxWidth: PANEL_LIMIT }
+              : { maxHeight: PANEL_LIMIT },
+          ]}
         >
           {isHeaderInPanel && header}
           <ScrollView
@@ -59,6 +71,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   inset: { paddingHorizontal: Spacing.md },
   drawing: { flex: 1, margin: Spacing.sm },
-  sidePanel: { width: 400, maxWidth: "56%" },
+
   panelContent: { gap: Spacing.xs },
 });

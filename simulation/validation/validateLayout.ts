@@ -11,11 +11,15 @@ import type {
 import {
   getBounds,
   getDistance,
-  LINE_HEIGHT_RATIO,
   listLineVertices,
   listSegments,
-  SHAPE_FONT_SIZE,
 } from "../geometry";
+import {
+  getLabelOutline,
+  type MeasureText,
+  measureBlock,
+  SHAPE_FONT_SIZE,
+} from "../textLayout";
 import {
   doesSegmentEnter,
   doPolygonsOverlap,
@@ -23,14 +27,9 @@ import {
   isOnSegment,
 } from "./intersections";
 
-/** The width of one line of `text` at font size 1. */
-export type MeasureText = (text: string) => number;
-
 const TAP_SPACING = 36;
 const MARKER_TAP_SPACING = 18;
 const SHAPE_TEXT_PADDING = 3;
-const CAP_HEIGHT_RATIO = 0.9;
-const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 interface Footprint {
   bounds: Bounds;
@@ -49,31 +48,6 @@ function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
   return items.flatMap((first, index) =>
     items.slice(index + 1).map((second): [Item, Item] => [first, second])
   );
-}
-
-function measureBlock(
-  text: string,
-  fontSize: number,
-  measureText: MeasureText
-): Point {
-  const lines = text.split("\n");
-  const height = CAP_HEIGHT_RATIO + (lines.length - 1) * LINE_HEIGHT_RATIO;
-  return [Math.max(...lines.map(measureText)) * fontSize, height * fontSize];
-}
-
-function getLabelOutline(
-  label: LabelElement,
-  measureText: MeasureText
-): Point[] {
-  const [width, height] = measureBlock(label.text, label.fontSize, measureText);
-  const left = label.points[0][0] - width * ANCHOR_FRACTIONS[label.anchor];
-  const top = label.points[0][1] - height / 2;
-  return [
-    [left, top],
-    [left + width, top],
-    [left + width, top + height],
-    [left, top + height],
-  ];
 }
 
 function checkFit(

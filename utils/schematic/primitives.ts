@@ -1,4 +1,4 @@
-import { LINE_HEIGHT_RATIO } from "@/simulation/geometry";
+import { LINE_HEIGHT_RATIO } from "@/simulation/textLayout";
 import type { Bounds, LabelElement, Point } from "@/types/drawing";
 
 /** Field names are SVG attributes. Omitted paints are "none". */

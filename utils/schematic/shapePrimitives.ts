@@ -5,7 +5,8 @@ import {
   StatusFills,
 } from "@/constants/colors";
 import { FontFamily } from "@/constants/fonts";
-import { getBounds, SHAPE_FONT_SIZE } from "@/simulation/geometry";
+import { getBounds } from "@/simulation/geometry";
+import { SHAPE_FONT_SIZE } from "@/simulation/textLayout";
 import {
   createPolylinePath,
   fitUnitPath,
