@@ -24,8 +24,9 @@ export function Canvas({
   );
 }
 
+/** The key includes `strokeDasharray`, because on iOS a mounted `Path` stays dashed when that prop is removed. */
 export function renderPaths(paths: readonly PathPrimitive[]): ReactNode {
   return [...paths.entries()].map(([paintIndex, path]) => (
-    <Path key={paintIndex} {...path} />
+    <Path key={`${paintIndex} ${path.strokeDasharray}`} {...path} />
   ));
 }
