@@ -35,7 +35,10 @@ export function createDeviceAlertSound(): AlertSound {
   }
 
   function startPlayer(auralId: AuralId): void {
-    player = createAudioPlayer(SOUND_FILES[auralId]);
+    // By default, `pause` deactivates the iOS audio session 100 ms later, even if the next aural is loading.
+    player = createAudioPlayer(SOUND_FILES[auralId], {
+      keepAudioSessionActive: true,
+    });
     player.loop = auralId !== "beeper";
     player.play();
   }
