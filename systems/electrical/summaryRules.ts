@@ -141,7 +141,9 @@ const multipleBusRules: SummaryRule[] = [
   ...BUS_PAIRS.map(({ channels: [first, second], loss, priority }) => ({
     condition: {
       all: [first.bus, second.bus],
-      not: { atLeast: { minimumCount: 3, ids: MAIN_BUS_IDS } },
+      operatingIds: MAIN_BUS_IDS.filter(
+        (id) => id !== first.bus && id !== second.bus
+      ),
     },
     sentence: `Buses ${first.name} and ${second.name} are dead: ${loss}.`,
     priority,

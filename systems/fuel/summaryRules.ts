@@ -105,7 +105,7 @@ function defineEngineFeedRules(side: Side): SummaryRule[] {
     {
       condition: {
         all: [forwardPump, aftPump, centerPump],
-        operatingIds: [manifold, engine],
+        operatingIds: [CROSSFEED_VALVE, manifold, engine],
       },
       sentence: `The open crossfeed gives the ${side.id} engine pump pressure from the ${oppositeSide.id} side.`,
       priority: Priority.minor + 48,
