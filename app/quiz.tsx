@@ -3,8 +3,9 @@ import { useStore } from "zustand";
 import { QuestionScreen } from "@/components/quiz/QuestionScreen";
 import { ResultScreen } from "@/components/quiz/ResultScreen";
 import { createQuizStore } from "@/store/quizStore";
+import { useStorageStatusStore } from "@/store/storageStatusStore";
 
-export default function QuizRoute(): ReactNode {
+function QuizRounds(): ReactNode {
   const [quizStore, setQuizStore] = useState(createQuizStore);
   const round = useStore(quizStore);
   const scenario = round.questions[round.results.length];
@@ -16,4 +17,10 @@ export default function QuizRoute(): ReactNode {
       round={round}
     />
   );
+}
+
+export default function QuizRoute(): ReactNode {
+  const isLoading = useStorageStatusStore((store) => store.isLoading);
+  // A round selected before the quiz history has loaded is selected again.
+  return <QuizRounds key={String(isLoading)} />;
 }
