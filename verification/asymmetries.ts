@@ -12,6 +12,8 @@ export const ASYMMETRIC_IDS: readonly ComponentId[] = [
   "electrical.backup-bus",
   "electrical.tru.c1",
   "electrical.tru.c2",
+  // So the loss of buses L1 and R2 deploys the RAT, and the loss of R1 and L2 does not.
+  "electrical.rat",
   // The captain's instrument bus, or cabinet C1, feeds these single units.
   "electrical.hot-battery-bus",
   "electrical.bpcu",
