@@ -1,4 +1,5 @@
 import { aircraft } from "@/data/aircraft";
+import { selectEffects, selectOpenPoints } from "@/simulation/consequences";
 import { isReachable } from "@/test/support/reachabilitySearch";
 
 const { alerts, effects, summaryRules, openPoints } = aircraft.content;
