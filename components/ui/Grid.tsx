@@ -9,14 +9,17 @@ interface GridProps {
 }
 
 const HALF_GAP = Spacing.md / 2;
+/** Yoga sums widths as 32-bit floats, so five cells of exactly 20% can overflow and wrap. */
+const ROUNDING_TOLERANCE_PERCENT = 0.01;
 
 export function Grid({ columnCount, children }: GridProps): ReactNode {
+  const widthPercent = 100 / columnCount - ROUNDING_TOLERANCE_PERCENT;
   return (
     <View style={styles.grid}>
       {children.map((child) => (
         <View
           key={child.key}
-          style={[styles.cell, { width: `${100 / columnCount}%` }]}
+          style={[styles.cell, { width: `${widthPercent}%` }]}
         >
           {child}
         </View>
