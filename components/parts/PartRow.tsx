@@ -9,7 +9,6 @@ import { findUnmetPrecondition } from "@/simulation/failureSet";
 import { getActionLabel, getStatusLabel } from "@/simulation/statusLabels";
 import { toggleComponent } from "@/store/aircraftStore";
 import type { ComponentRole } from "@/types/component";
-import { isDoubleTap } from "@/utils/ignoreDoubleTap";
 import { openPartInfo, type QuizParameter } from "@/utils/navigation";
 import { getPartIcon, type PartProps } from "./partProps";
 
@@ -32,7 +31,7 @@ function ToggleButton({
     <SpringPressable
       accessibilityLabel={`${name}: ${getActionLabel(aircraft, state, id)}`}
       isDisabled={isDisabled}
-      onPress={() => !isDoubleTap() && toggleComponent(id)}
+      onPress={() => toggleComponent(id)}
       style={styles.button}
     >
       <AppText

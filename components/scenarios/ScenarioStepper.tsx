@@ -78,10 +78,11 @@ export function ScenarioStepper(): ReactNode {
           />
         </>
       ) : (
-        <StepButton
+        <IconButton
           accessibilityLabel={`Return to step ${stepIndex + 1}`}
           iconName="arrow-undo"
-          step={step}
+          onPress={() => ignoreDoubleTap(() => applyStep(step))}
+          variant="filled"
         />
       )}
       <IconButton

@@ -12,6 +12,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { Size } from "@/constants/layout";
 import { playLightHaptic } from "@/utils/haptics";
+import { isDoubleTap } from "@/utils/ignoreDoubleTap";
 
 const PRESSED_SCALE = 0.96;
 const PRESSED_OPACITY = 0.75;
@@ -47,8 +48,11 @@ export function SpringPressable({
       accessibilityRole="button"
       disabled={isDisabled}
       onPress={() => {
-        playLightHaptic();
-        onPress();
+        // The second tap of a double tap must not press the button that the first one uncovered.
+        if (!isDoubleTap()) {
+          playLightHaptic();
+          onPress();
+        }
       }}
       onPressIn={() => pressProgress.set(withSpring(1, SPRING_CONFIG))}
       onPressOut={() => pressProgress.set(withSpring(0, SPRING_CONFIG))}
