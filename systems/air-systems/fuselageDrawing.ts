@@ -1,4 +1,3 @@
-import { drawLostInstrumentBus } from "@/systems/navigation/busMarkers";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -8,6 +7,7 @@ import {
   drawSymbol,
   parsePoints,
 } from "@/systems/shared/drawing";
+import { drawLostInstrumentBus } from "@/systems/shared/markers";
 import { createBounds, fitUnitPath } from "@/systems/shared/pathData";
 import { LEFT, RIGHT } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";

@@ -2,7 +2,7 @@ import {
   createStagePath,
   createSymmetricOutline,
   createSymmetricPath,
-} from "@/systems/engines/cutawayPaths";
+} from "@/systems/shared/cutawayPaths";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -11,15 +11,16 @@ import {
   drawSymbol,
   parsePoints,
 } from "@/systems/shared/drawing";
-import { createPolylinePath, mapPathPoints } from "@/systems/shared/pathData";
+import { listGearVertices } from "@/systems/shared/geometry";
+import { createPolygonPath, mapPathPoints } from "@/systems/shared/pathData";
 import type { Condition } from "@/types/condition";
 import type { Point } from "@/types/drawing";
 import { APU_RUNNING } from "./conditions";
 import { APU, GEARBOX, INLET_DOOR } from "./ids";
 
 const AXIS_Y = 200;
-const GEAR_TOOTH_DEPTH = 2.2;
-const GEAR_VERTEX_COUNT = 48;
+const GEAR_TOOTH_COUNT = 12;
+const GEAR_TOOTH_RADII = [11, 11, 8.8, 8.8];
 
 const CASING_OUTLINE =
   "26,94 30,98 30,126 40,140 42,146 42,196 39,204 29,214 29,240 19,256";
@@ -52,16 +53,10 @@ function createSectionPath(...halfPaths: string[]): string {
   return mapPathPoints(createSymmetricPath(halfPaths.join(" ")), rotateToAxis);
 }
 
-function createGearPath([x, y]: Point, tipRadius: number): string {
-  const outline = Array.from(
-    { length: GEAR_VERTEX_COUNT },
-    (_, index): Point => {
-      const angle = (2 * Math.PI * index) / GEAR_VERTEX_COUNT;
-      const radius = index % 4 < 2 ? tipRadius : tipRadius - GEAR_TOOTH_DEPTH;
-      return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
-    }
+function createGearPath(center: Point): string {
+  return createPolygonPath(
+    listGearVertices(center, GEAR_TOOTH_COUNT, GEAR_TOOTH_RADII)
   );
-  return `${createPolylinePath(outline)} Z`;
 }
 
 const tailCone: ElementDefinition[] = [
@@ -137,7 +132,7 @@ const gearbox: ElementDefinition[] = [
   drawSymbol("unit", GEARBOX, [79, AXIS_Y], { width: 30, height: 76 }),
   drawArtwork(
     "stroke",
-    [179, AXIS_Y, 221].map((y) => createGearPath([79, y], 11)).join(" "),
+    [179, AXIS_Y, 221].map((y) => createGearPath([79, y])).join(" "),
     { componentId: GEARBOX, isForeground: true }
   ),
   drawLabel("GEARBOX", [82, 248], { componentId: GEARBOX }),

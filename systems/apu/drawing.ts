@@ -14,8 +14,6 @@ import {
   APU_FIRE_SWITCH,
 } from "@/systems/fire-protection/ids";
 import { getSideIds as getFuelIds } from "@/systems/fuel/ids";
-import { drawLostSupply } from "@/systems/navigation/busMarkers";
-import { createPanelPath } from "@/systems/navigation/instrumentArtwork";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -23,6 +21,8 @@ import {
   drawLine,
   drawSymbol,
 } from "@/systems/shared/drawing";
+import { createPanelPath } from "@/systems/shared/geometry";
+import { drawLostSupply } from "@/systems/shared/markers";
 import { LEFT, RIGHT, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
 import type { ComponentId } from "@/types/condition";

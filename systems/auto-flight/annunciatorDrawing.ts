@@ -13,15 +13,17 @@ import {
   ISFD,
   RADIO_ALTIMETER_IDS,
 } from "@/systems/navigation/ids";
-import {
-  createPanelPath,
-  drawAttitudeIndicator,
-  drawOverlay,
-  restrictVisibility,
-} from "@/systems/navigation/instrumentArtwork";
+import { drawAttitudeIndicator } from "@/systems/shared/attitudeIndicator";
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
-import { drawArtwork, drawLabel, drawSymbol } from "@/systems/shared/drawing";
+import {
+  drawArtwork,
+  drawLabel,
+  drawOverlay,
+  drawSymbol,
+  restrictVisibility,
+} from "@/systems/shared/drawing";
+import { createPanelPath } from "@/systems/shared/geometry";
 import {
   getOppositeSide,
   POSITIONS,

@@ -1,9 +1,3 @@
-import { drawLostDcBus, drawLostSupply } from "@/systems/navigation/busMarkers";
-import {
-  createDiscPath,
-  createPanelPath,
-  restrictVisibility,
-} from "@/systems/navigation/instrumentArtwork";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -12,7 +6,10 @@ import {
   drawSurface,
   drawSymbol,
   parsePoints,
+  restrictVisibility,
 } from "@/systems/shared/drawing";
+import { createCirclePath, createPanelPath } from "@/systems/shared/geometry";
+import { drawLostDcBus, drawLostSupply } from "@/systems/shared/markers";
 import { formatPoint, mapPathPoints } from "@/systems/shared/pathData";
 import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
@@ -76,7 +73,7 @@ const BACKDRIVEN_CONTROLS: Record<BackdriveAxis, BackdrivenControl> = {
     inputY: 380,
     outlinePath:
       "M-5,-9 Q-5,-16 2,-16 L11,-16 L10,-26 C10,-31 16,-31 17,-26 L19,-6 C19,0 13,0 12,-5 L12,-7 L4,-6 L4,27 C12,33 7,41 0,41 C-7,41 -12,33 -5,27 Z",
-    detailPath: `${createDiscPath([0, 33], 2.5)} M11,-16 L12,-7`,
+    detailPath: `${createCirclePath([0, 33], 2.5)} M11,-16 L12,-7`,
     motionPath:
       "M-10,10 L-21,12 M-18,8 L-21,12 L-16,14.5 M9,10 L20,12 M17,8 L20,12 L15,14.5",
     tapPoints: "-6,-16 10,-29 18,-29 19,-2 8,41 -8,41",

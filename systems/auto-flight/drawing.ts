@@ -4,7 +4,6 @@ import {
   NORMAL_MODE,
   RIGHT_ELEVATOR,
 } from "@/systems/flight-controls/ids";
-import { drawLostSupply } from "@/systems/navigation/busMarkers";
 import {
   FLIGHT_MANAGEMENT,
   getSideIds,
@@ -13,6 +12,7 @@ import {
 } from "@/systems/navigation/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import { drawLabel, drawLine, drawSymbol } from "@/systems/shared/drawing";
+import { drawLostSupply } from "@/systems/shared/markers";
 import {
   POSITIONS,
   type Position,

@@ -1,13 +1,12 @@
-import { drawLostInstrumentBus } from "@/systems/navigation/busMarkers";
+import type { ElementDefinition } from "@/systems/shared/defineSystem";
+import { drawLabel, drawOverlay, drawSymbol } from "@/systems/shared/drawing";
 import {
-  createDiscPath,
+  createCirclePath,
   createPanelPath,
   createRadialTicksPath,
-  drawOverlay,
   listAngles,
-} from "@/systems/navigation/instrumentArtwork";
-import type { ElementDefinition } from "@/systems/shared/defineSystem";
-import { drawLabel, drawSymbol } from "@/systems/shared/drawing";
+} from "@/systems/shared/geometry";
+import { drawLostInstrumentBus } from "@/systems/shared/markers";
 import { LEFT, RIGHT } from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 import type { Point } from "@/types/drawing";
@@ -52,12 +51,12 @@ function drawSelector(
       fontSize: 11,
       visibilityCondition: { operatingIds: [MCP] },
     }),
-    drawOverlay("fill", createDiscPath(knobCenter, 9.5)),
+    drawOverlay("fill", createCirclePath(knobCenter, 9.5)),
     drawOverlay(
       "stroke",
       [
-        createDiscPath(knobCenter, 9.5),
-        createDiscPath(knobCenter, 4.5),
+        createCirclePath(knobCenter, 9.5),
+        createCirclePath(knobCenter, 4.5),
         createRadialTicksPath(knobCenter, [7.5, 9.5], listAngles(0, 330, 30)),
       ].join(" ")
     ),
@@ -66,7 +65,7 @@ function drawSelector(
 
 /** The window is blank because the mode is not engaged in cruise. */
 function drawVerticalSpeedSelector(x: number): ElementDefinition[] {
-  const outline = createPanelPath([x, KNOB_Y], 10, 20);
+  const outline = createPanelPath([x, KNOB_Y], 10, 20, 3);
   const ridges = [-6.5, -2.5, 2.5, 6.5].map(
     (offset) => `M${x - 5},${KNOB_Y + offset} L${x + 5},${KNOB_Y + offset}`
   );

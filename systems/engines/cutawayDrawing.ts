@@ -1,19 +1,19 @@
+import {
+  createStagePath,
+  createSymmetricOutline,
+  createSymmetricPath,
+  reflectPoint,
+} from "@/systems/shared/cutawayPaths";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
   drawSurface,
   parsePoints,
 } from "@/systems/shared/drawing";
-import { createPolylinePath, mapPathPoints } from "@/systems/shared/pathData";
+import { createPolygonPath, mapPathPoints } from "@/systems/shared/pathData";
 import type { Side } from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 import type { Point } from "@/types/drawing";
-import {
-  createStagePath,
-  createSymmetricOutline,
-  createSymmetricPath,
-  reflectPoint,
-} from "./cutawayPaths";
 import { getSideIds } from "./ids";
 
 const AXIS_X = 82;
@@ -101,7 +101,7 @@ export function drawCutaway(side: Side): ElementDefinition[] {
   const rotorPaths = [SPINNER, BOOSTER, COMPRESSOR, TURBINE];
   const nacelle = createSymmetricOutline(NACELLE_OUTLINE).map(translateToAxis);
   return [
-    drawArtwork("airframe", `${createPolylinePath(nacelle)} Z`),
+    drawArtwork("airframe", createPolygonPath(nacelle)),
     drawArtwork(
       "stroke",
       createSectionPath("M60,130 L52.5,122 L45,131 L37.5,123 L29,132"),

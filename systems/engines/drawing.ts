@@ -4,10 +4,8 @@ import {
   getSideIds as getElectricalIds,
 } from "@/systems/electrical/ids";
 import { matchEngineFireBurning } from "@/systems/fire-protection/conditions";
-import { drawSwitch } from "@/systems/fire-protection/drawingHelpers";
 import { getSideIds as getFireIds } from "@/systems/fire-protection/ids";
 import { getSideIds as getFuelIds } from "@/systems/fuel/ids";
-import { drawLostSupply } from "@/systems/navigation/busMarkers";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawLabel,
@@ -17,8 +15,10 @@ import {
   mirrorForSide,
   parsePoints,
 } from "@/systems/shared/drawing";
+import { drawLostSupply } from "@/systems/shared/markers";
 import { LEFT, SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
+import { drawSwitch } from "@/systems/shared/switches";
 import { drawCutaway } from "./cutawayDrawing";
 import { getIgniterBusId, getSideIds } from "./ids";
 

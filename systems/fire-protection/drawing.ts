@@ -14,8 +14,10 @@ import {
   drawLine,
   drawSymbol,
 } from "@/systems/shared/drawing";
+import { createRoundedRectanglePath } from "@/systems/shared/geometry";
 import { LEFT, RIGHT, SIDES } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
+import { drawSwitch } from "@/systems/shared/switches";
 import type { ComponentId, Condition } from "@/types/condition";
 import type { LineElement, Point } from "@/types/drawing";
 import {
@@ -23,12 +25,7 @@ import {
   CARGO_AGENT_UNAVAILABLE,
   CARGO_BOTTLES_FIRED,
 } from "./conditions";
-import {
-  createPanelPath,
-  drawLoop,
-  drawOverheat,
-  drawSwitch,
-} from "./drawingHelpers";
+import { drawLoop, drawOverheat } from "./detectionDrawing";
 import { drawEngineSide, ENGINE_BOTTLE_LAYOUTS } from "./engineDrawing";
 import {
   APU_BOTTLE,
@@ -103,7 +100,10 @@ function drawCompartment(
   return [
     drawArtwork(
       "panel",
-      createPanelPath({ left: 144, top, right: 216, bottom: top + height })
+      createRoundedRectanglePath(
+        { left: 144, top, right: 216, bottom: top + height },
+        8
+      )
     ),
     drawLabel(title, [180, top + 10], { componentId: fire }),
     drawSymbol("fire", fire, [160, top + 32], { width: 19, height: 24 }),

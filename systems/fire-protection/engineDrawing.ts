@@ -8,17 +8,14 @@ import {
   drawSymbol,
   mirrorForSide,
 } from "@/systems/shared/drawing";
+import { createRoundedRectanglePath } from "@/systems/shared/geometry";
 import { LEFT, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
+import { drawSwitch } from "@/systems/shared/switches";
 import type { ComponentId, Condition } from "@/types/condition";
 import type { Point } from "@/types/drawing";
 import { matchEngineFireDetected, matchEngineFireOut } from "./conditions";
-import {
-  createPanelPath,
-  drawLoop,
-  drawOverheat,
-  drawSwitch,
-} from "./drawingHelpers";
+import { drawLoop, drawOverheat } from "./detectionDrawing";
 import {
   BOTTLE_NUMBERS,
   type BottleNumber,
@@ -108,12 +105,15 @@ function drawControlPanel(side: Side, x: number): ElementDefinition[] {
     appearance: "failed",
     visibilityCondition: fireDetected,
   } as const;
-  const outline = createPanelPath({
-    left: x - 57,
-    top: 271,
-    right: x + 57,
-    bottom: 395,
-  });
+  const outline = createRoundedRectanglePath(
+    {
+      left: x - 57,
+      top: 271,
+      right: x + 57,
+      bottom: 395,
+    },
+    8
+  );
   const titleCenter: Point = [x, 281];
   return [
     drawArtwork("panel", outline),

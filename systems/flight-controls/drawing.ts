@@ -5,6 +5,7 @@ import {
   drawSymbol,
   mirrorForSide,
 } from "@/systems/shared/drawing";
+import { drawLostSupply } from "@/systems/shared/markers";
 import { CENTER, POSITIONS, SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
 import type { ComponentId } from "@/types/condition";
@@ -169,15 +170,10 @@ function drawModeInput(
   text: string,
   x: number
 ): ElementDefinition[] {
-  const visibilityCondition = { all: [id] };
   return [
-    drawSymbol("marker", id, [x, MODE_INPUT_Y], {
-      text,
-      width: 30,
-      visibilityCondition,
-    }),
+    drawLostSupply(id, text, [x, MODE_INPUT_Y], 30),
     drawLine([createPair(id, NORMAL_MODE)], `${x},${MODE_INPUT_Y} ${x},343`, {
-      visibilityCondition,
+      visibilityCondition: { all: [id] },
     }),
   ];
 }

@@ -10,7 +10,7 @@ import {
 } from "@/systems/shared/drawing";
 import {
   createBounds,
-  createPolylinePath,
+  createPolygonPath,
   fitUnitPath,
 } from "@/systems/shared/pathData";
 import { SIDES, type Side } from "@/systems/shared/sides";
@@ -41,7 +41,11 @@ function getLeadingEdgeY(x: number): number {
 
 const wing = drawArtwork(
   "airframe",
-  `${createPolylinePath([LEADING_EDGE_ROOT, [-100, getLeadingEdgeY(-100)], [108, 470]])} Z`
+  createPolygonPath([
+    LEADING_EDGE_ROOT,
+    [-100, getLeadingEdgeY(-100)],
+    [108, 470],
+  ])
 );
 
 /** The forward fuselage, widened to fit the windows. The wing runs off the viewBox. */
@@ -63,7 +67,7 @@ function listSlatCorners(outboardX: number, inboardX: number): Point[] {
 }
 
 function createSlatPath(outboardX: number): string {
-  return `${createPolylinePath(listSlatCorners(outboardX, outboardX + SLAT_WIDTH))} Z`;
+  return createPolygonPath(listSlatCorners(outboardX, outboardX + SLAT_WIDTH));
 }
 
 /** Shown while `id` operates without the automatic control `controlId`. */

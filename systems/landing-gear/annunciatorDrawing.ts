@@ -7,30 +7,12 @@ import {
   mirrorForSide,
   parsePoints,
 } from "@/systems/shared/drawing";
-import { createBounds } from "@/systems/shared/pathData";
+import { createPanelPath } from "@/systems/shared/geometry";
 import { RIGHT } from "@/systems/shared/sides";
 import type { ComponentId, Condition } from "@/types/condition";
 import type { Appearance, Point } from "@/types/drawing";
 import { DOORS_OPEN, DOWN_SELECTED, matchLegDown } from "./conditions";
 import { ALTERNATE_SWITCH, BRACES, DOORS, LEVER_DOWN } from "./ids";
-
-const CORNER_RADIUS = 4;
-
-function createRoundedPath(
-  center: Point,
-  width: number,
-  height: number
-): string {
-  const { left, top, right, bottom } = createBounds(center, width, height);
-  const radius = Math.min(CORNER_RADIUS, width / 2, height / 2);
-  return [
-    `M${left + radius},${top}`,
-    `L${right - radius},${top} Q${right},${top} ${right},${top + radius}`,
-    `L${right},${bottom - radius} Q${right},${bottom} ${right - radius},${bottom}`,
-    `L${left + radius},${bottom} Q${left},${bottom} ${left},${bottom - radius}`,
-    `L${left},${top + radius} Q${left},${top} ${left + radius},${top} Z`,
-  ].join(" ");
-}
 
 /** The symbol of `legId` with its position indication. Exactly one indication is visible in any state. */
 export function drawLegPosition(
@@ -86,9 +68,9 @@ function drawSelector(
     [lowerCaption, 37, { failedIds: [actionId] }],
   ];
   return [
-    drawArtwork("panel", createRoundedPath([69, 26.5], 128, 44)),
+    drawArtwork("panel", createPanelPath([69, 26.5], 128, 44, 4)),
     drawSymbol("switch", actionId, [37, 26.5], { text, width: 52, height: 32 }),
-    drawArtwork("stroke", createRoundedPath([80, 26.5], 4, 30)),
+    drawArtwork("stroke", createPanelPath([80, 26.5], 4, 30, 2)),
     ...positions.flatMap(([caption, y, visibilityCondition]) => [
       drawSymbol("switch", actionId, [80, y], {
         width: 18,
@@ -107,7 +89,7 @@ const doors: ElementDefinition[] = [
   drawSurface(DOORS, parsePoints("154,255 206,255 206,283 154,283"), {
     ...WHILE_DOORS_CLOSED,
     text: "DOORS\nCLOSED",
-    pathData: createRoundedPath([180, 269], 52, 28),
+    pathData: createPanelPath([180, 269], 52, 28, 4),
   }),
   drawArtwork(
     "panel",

@@ -1,10 +1,19 @@
+import { drawAttitudeIndicator } from "@/systems/shared/attitudeIndicator";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawLabel,
   drawLine,
+  drawOverlay,
   drawSymbol,
   mirrorForSide,
+  restrictVisibility,
 } from "@/systems/shared/drawing";
+import {
+  createArcPath,
+  createPanelPath,
+  createRadialTicksPath,
+  listAngles,
+} from "@/systems/shared/geometry";
 import {
   createBounds,
   fitUnitPath,
@@ -37,15 +46,6 @@ import {
   VOTED_ALTITUDE,
   WEATHER_RADAR,
 } from "./ids";
-import {
-  createArcPath,
-  createPanelPath,
-  createRadialTicksPath,
-  drawAttitudeIndicator,
-  drawOverlay,
-  listAngles,
-  restrictVisibility,
-} from "./instrumentArtwork";
 
 const DISPLAY_Y = 54;
 const HORIZON_Y = 44;

@@ -6,15 +6,16 @@ import {
   drawSymbol,
   mirrorForSide,
 } from "@/systems/shared/drawing";
-import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
-import { createPair } from "@/systems/shared/sources";
-import type { ComponentId, SupplyPair } from "@/types/condition";
-import type { Point } from "@/types/drawing";
+import { createPanelPath } from "@/systems/shared/geometry";
 import {
   drawLostDcBus,
   drawLostInstrumentBus,
   drawLostSupply,
-} from "./busMarkers";
+} from "@/systems/shared/markers";
+import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
+import { createPair } from "@/systems/shared/sources";
+import type { ComponentId, SupplyPair } from "@/types/condition";
+import type { Point } from "@/types/drawing";
 import { displayDrawing } from "./displayDrawing";
 import {
   ALTERNATE_NAVIGATION,
@@ -38,7 +39,6 @@ import {
   VOTED_ALTITUDE,
   WEATHER_RADAR,
 } from "./ids";
-import { createPanelPath } from "./instrumentArtwork";
 import { OUTPUT_X, OUTPUT_Y, sensorDrawing } from "./sensorDrawing";
 
 // Data flows upward: sensors, voted outputs, the two CCRs, then the displays.

@@ -7,6 +7,11 @@ import {
   drawSymbol,
   parsePoints,
 } from "@/systems/shared/drawing";
+import {
+  drawLostDcBus,
+  drawLostInstrumentBus,
+  drawLostSupply,
+} from "@/systems/shared/markers";
 import { mapPathPoints } from "@/systems/shared/pathData";
 import {
   CENTER,
@@ -20,11 +25,6 @@ import {
 import { createPair } from "@/systems/shared/sources";
 import type { ComponentId, SupplyPair } from "@/types/condition";
 import type { Point } from "@/types/drawing";
-import {
-  drawLostDcBus,
-  drawLostInstrumentBus,
-  drawLostSupply,
-} from "./busMarkers";
 import { drawStandbyDisplay } from "./displayDrawing";
 import {
   AHRU_IDS,

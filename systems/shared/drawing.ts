@@ -1,5 +1,6 @@
-import type { ComponentId, SupplyPair } from "@/types/condition";
+import type { ComponentId, Condition, SupplyPair } from "@/types/condition";
 import type {
+  Appearance,
   ArtworkElement,
   ArtworkStyle,
   Direction,
@@ -209,4 +210,26 @@ export function mirrorForSide(
   elements: ElementDefinition[]
 ): ElementDefinition[] {
   return side === LEFT ? elements : elements.map(mirrorElement);
+}
+
+/** Artwork that is painted over the shapes. */
+export function drawOverlay(
+  style: ArtworkStyle,
+  pathData: string,
+  appearance: Appearance = "standby"
+): ElementDefinition {
+  return drawArtwork(style, pathData, { appearance, isForeground: true });
+}
+
+/** Combines `condition` with each element's own `visibilityCondition`. */
+export function restrictVisibility(
+  condition: Condition,
+  elements: readonly ElementDefinition[]
+): ElementDefinition[] {
+  return elements.map((element) => ({
+    ...element,
+    visibilityCondition: element.visibilityCondition
+      ? { allOf: [condition, element.visibilityCondition] }
+      : condition,
+  }));
 }

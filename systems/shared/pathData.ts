@@ -18,6 +18,10 @@ export function createPolylinePath(points: readonly Point[]): string {
   return `M${points.map(formatPoint).join(" L")}`;
 }
 
+export function createPolygonPath(points: readonly Point[]): string {
+  return `${createPolylinePath(points)} Z`;
+}
+
 export function mapPathPoints(
   pathData: string,
   mapPoint: (point: Point) => Point

@@ -1,4 +1,3 @@
-import { drawLostSupply } from "@/systems/navigation/busMarkers";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -7,9 +6,14 @@ import {
   drawSurface,
   drawSymbol,
 } from "@/systems/shared/drawing";
+import {
+  createRoundedRectanglePath,
+  listGearVertices,
+} from "@/systems/shared/geometry";
+import { drawLostSupply } from "@/systems/shared/markers";
 import { createPair } from "@/systems/shared/sources";
 import type { ComponentId, Condition } from "@/types/condition";
-import type { Appearance, Bounds, Point } from "@/types/drawing";
+import type { Appearance, Bounds } from "@/types/drawing";
 import {
   matchAlternateMode,
   matchPrimaryMode,
@@ -51,31 +55,8 @@ const ACE_MARKERS = [
   { id: "flight-control.ace.c2", text: "ACE C2", center: [202, 396] },
 ] as const;
 
-function drawBackplate({
-  left,
-  top,
-  right,
-  bottom,
-}: Bounds): ElementDefinition {
-  const radius = 8;
-  return drawArtwork(
-    "panel",
-    [
-      `M${left + radius},${top} L${right - radius},${top} Q${right},${top} ${right},${top + radius}`,
-      `L${right},${bottom - radius} Q${right},${bottom} ${right - radius},${bottom}`,
-      `L${left + radius},${bottom} Q${left},${bottom} ${left},${bottom - radius}`,
-      `L${left},${top + radius} Q${left},${top} ${left + radius},${top} Z`,
-    ].join(" ")
-  );
-}
-
-function listGearVertices([x, y]: Point): Point[] {
-  const vertexCount = GEAR_TOOTH_COUNT * GEAR_TOOTH_RADII.length;
-  return Array.from({ length: vertexCount }, (_, index): Point => {
-    const angle = (2 * Math.PI * (index - 1.5)) / vertexCount;
-    const radius = GEAR_TOOTH_RADII[index % GEAR_TOOTH_RADII.length];
-    return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
-  });
+function drawBackplate(bounds: Bounds): ElementDefinition {
+  return drawArtwork("panel", createRoundedRectanglePath(bounds, 8));
 }
 
 /** The gearbox between its two motors, each with its supply. */
@@ -91,9 +72,13 @@ function drawDrive(drive: Drive, captionY: number): ElementDefinition[] {
   const y = DRIVE_Y[surface];
   const valveStuck = { failedIds: [NOSE_GEAR_VALVE] };
   return [
-    drawSurface(id, listGearVertices([180, y]), {
-      text: `${surface.toUpperCase()}\nDRIVE`,
-    }),
+    drawSurface(
+      id,
+      listGearVertices([180, y], GEAR_TOOTH_COUNT, GEAR_TOOTH_RADII, -1.5),
+      {
+        text: `${surface.toUpperCase()}\nDRIVE`,
+      }
+    ),
     drawSymbol("motor", hydraulicMotor, [133, y]),
     drawLabel("HYD", [133, captionY], { componentId: hydraulicMotor }),
     drawSymbol("marker", CENTER_SYSTEM, [101, y], { text: "C", width: 20 }),

@@ -8,6 +8,7 @@ import {
   mirrorForSide,
 } from "@/systems/shared/drawing";
 import {
+  createPolygonPath,
   createPolylinePath,
   formatPoint,
   interpolatePoint,
@@ -103,9 +104,7 @@ function createPanelsPath(
   offset: number
 ): string {
   return spans
-    .map(
-      (span) => `${createPolylinePath(listPanelCorners(edge, span, offset))} Z`
-    )
+    .map((span) => createPolygonPath(listPanelCorners(edge, span, offset)))
     .join(" ");
 }
 

@@ -1,10 +1,6 @@
-import { parsePoints } from "@/systems/shared/drawing";
-import {
-  createPolylinePath,
-  interpolatePoint,
-  mapPathPoints,
-} from "@/systems/shared/pathData";
 import type { Point } from "@/types/drawing";
+import { parsePoints } from "./drawing";
+import { createPolygonPath, interpolatePoint, mapPathPoints } from "./pathData";
 
 // A gas turbine section is written for one half, with points as [radius, axial position].
 
@@ -43,12 +39,11 @@ export function createStagePath({
     const fraction = index / (stageCount - 1);
     const [rootRadius, axialPosition] = interpolatePoint(...roots, fraction);
     const tipRadius = firstRadius + (lastRadius - firstRadius) * fraction;
-    const bladePath = createPolylinePath([
+    return createPolygonPath([
       [rootRadius, axialPosition - BLADE_HALF_CHORD],
       [tipRadius, axialPosition - BLADE_HALF_CHORD / 2],
       [tipRadius, axialPosition + BLADE_HALF_CHORD / 2],
       [rootRadius, axialPosition + BLADE_HALF_CHORD],
     ]);
-    return `${bladePath} Z`;
   }).join(" ");
 }

@@ -1,9 +1,9 @@
-import type { ElementDefinition } from "@/systems/shared/defineSystem";
-import { drawSymbol } from "@/systems/shared/drawing";
-import { LEFT, type Side } from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 import type { Point } from "@/types/drawing";
-import { getSideIds } from "./ids";
+import { INSTRUMENT_BUS_IDS } from "./conditions";
+import type { ElementDefinition } from "./defineSystem";
+import { drawSymbol } from "./drawing";
+import { LEFT, type Side } from "./sides";
 
 /** A marker that is drawn only while the supply `id` is lost. */
 export function drawLostSupply(
@@ -23,15 +23,15 @@ export function drawLostInstrumentBus(
   side: Side,
   center: Point
 ): ElementDefinition {
-  const { instrumentBus } = getSideIds(side);
+  const [captainBus, firstOfficerBus] = INSTRUMENT_BUS_IDS;
   return side === LEFT
-    ? drawLostSupply(instrumentBus, "CAPT", center, 31)
-    : drawLostSupply(instrumentBus, "F/O", center, 23);
+    ? drawLostSupply(captainBus, "CAPT", center, 31)
+    : drawLostSupply(firstOfficerBus, "F/O", center, 23);
 }
 
 export function drawLostDcBus(side: Side, center: Point): ElementDefinition {
   return drawLostSupply(
-    getSideIds(side).dcBus,
+    `electrical.dc-bus.${side.id}`,
     `${side.letter} DC`,
     center,
     28
