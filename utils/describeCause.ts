@@ -3,9 +3,9 @@ import { getStatus, isLost } from "@/simulation/componentStates";
 import { getComponent } from "@/simulation/lookup";
 import { getStatusLabel } from "@/simulation/statusLabels";
 import type { CauseStep } from "@/simulation/traceCause";
+import { formatList } from "@/systems/shared/text";
 import type { ComponentId } from "@/types/condition";
 import type { AircraftState } from "@/types/simulation";
-import { formatList } from "./text";
 
 const CAPITALIZED_WORD = /^[A-Z](?=[a-z])/;
 const ENDS_WITH_DESIGNATOR = / ([A-Z]?\d+|[A-Z])$/;

@@ -9,8 +9,8 @@ import {
   type StorageProblemCause,
   useStorageStatusStore,
 } from "@/store/storageStatusStore";
+import { formatList } from "@/systems/shared/text";
 import { ignoreDoubleTap } from "@/utils/ignoreDoubleTap";
-import { formatList } from "@/utils/text";
 
 const MESSAGES: Record<StorageProblemCause, (records: string) => string> = {
   invalid: (records) =>

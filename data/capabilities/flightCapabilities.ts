@@ -1,3 +1,4 @@
+import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
 import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
 import type { Condition } from "@/types/condition";
 import type { Capability } from "@/types/content";
@@ -50,7 +51,7 @@ export const flightCapabilities: Capability[] = [
         outcome: "lost",
       },
       {
-        condition: { all: ["navigation.ccr.left", "navigation.ccr.right"] },
+        condition: BOTH_CCRS_LOST,
         text: "Basic modes",
         outcome: "limited",
       },

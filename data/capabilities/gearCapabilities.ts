@@ -1,5 +1,6 @@
+import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
+import { matchAnyFailed, matchAnyLost } from "@/systems/shared/groupConditions";
 import type { Side } from "@/systems/shared/sides";
-import { matchAnyFailed, matchAnyLost } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import type { Capability, CapabilityRule } from "@/types/content";
 
@@ -178,7 +179,7 @@ export const steering: Capability = {
     },
     { condition: { all: ["gear.steering"] }, text: "is lost", outcome: "lost" },
     {
-      condition: { all: ["navigation.ccr.left", "navigation.ccr.right"] },
+      condition: BOTH_CCRS_LOST,
       text: "may be lost",
       outcome: "limited",
     },

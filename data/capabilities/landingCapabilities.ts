@@ -1,5 +1,5 @@
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { SIDES } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import type { Capability } from "@/types/content";
 import { brakes, gear, steering } from "./gearCapabilities";

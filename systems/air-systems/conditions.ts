@@ -1,10 +1,10 @@
 import { matchHoldArmed } from "@/systems/shared/conditions";
-import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import {
   matchAnyFailed,
   matchAnyLost,
   matchAnyOperating,
-} from "@/systems/shared/sources";
+} from "@/systems/shared/groupConditions";
+import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import type { ComponentId, Condition } from "@/types/condition";
 import {
   getSideIds,

@@ -1,11 +1,11 @@
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyOperating } from "@/systems/shared/groupConditions";
 import {
   getOppositeSide,
   LEFT,
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { matchAnyOperating } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import { BOTH_LOOPS_LOST } from "./conditions";
 import {

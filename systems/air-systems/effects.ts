@@ -4,8 +4,11 @@ import {
   HYDRAULIC_SYSTEM_IDS,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import {
+  matchAnyLost,
+  matchAnyOperating,
+} from "@/systems/shared/groupConditions";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
 import {
   ANY_HOLD_ARMED,
   listCompressorIds,

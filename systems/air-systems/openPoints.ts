@@ -3,8 +3,11 @@ import {
   ENGINE_GENERATOR_IDS,
 } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+import {
+  matchAnyFailed,
+  matchAnyOperating,
+} from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed, matchAnyOperating } from "@/systems/shared/sources";
 import { PACK_ALTITUDE_LIMITED } from "./conditions";
 import {
   ALTERNATE_VENTILATION,

@@ -1,6 +1,6 @@
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import type { SummaryRule } from "@/types/content";
 import {
   BOTH_LOOPS_LOST,

@@ -1,7 +1,7 @@
 import { APU_FIRE, APU_FIRE_SWITCH } from "@/systems/fire-protection/ids";
 import { APU_RUN_DEMAND } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
-import { matchAnyFailed } from "@/systems/shared/sources";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { APU, LIMIT_EVENT_IDS } from "./ids";
 
 export const alerts: AlertDefinition[] = [

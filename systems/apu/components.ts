@@ -18,13 +18,9 @@ import {
   ENGINE_GENERATOR_IDS,
 } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { LEFT } from "@/systems/shared/sides";
-import {
-  matchAnyFailed,
-  requireAll,
-  requireAny,
-  requireFirst,
-} from "@/systems/shared/sources";
+import { requireAll, requireAny, requireFirst } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import {
   APU,

@@ -12,8 +12,9 @@ import {
   HYDRAULIC_SYSTEM_IDS,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { LEFT } from "@/systems/shared/sides";
-import { createPair, matchAnyFailed } from "@/systems/shared/sources";
+import { createPair } from "@/systems/shared/sources";
 import { APU_ON_STANDBY } from "./conditions";
 import {
   APU,

@@ -12,8 +12,11 @@ import {
   matchFireSwitchPulled,
 } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+import {
+  matchAnyFailed,
+  matchAnyOperating,
+} from "@/systems/shared/groupConditions";
 import { LEFT } from "@/systems/shared/sides";
-import { matchAnyFailed, matchAnyOperating } from "@/systems/shared/sources";
 import {
   APU,
   APU_FUEL_VALVE,

@@ -1,7 +1,7 @@
-import { matchOneRemaining } from "@/systems/navigation/conditions";
 import { GPS_IDS } from "@/systems/navigation/ids";
 import { matchWithMainPower } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
+import { matchOneRemaining } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
 import {
   AUTOLAND,

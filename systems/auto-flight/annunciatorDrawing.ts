@@ -1,9 +1,6 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { RUDDER } from "@/systems/flight-controls/ids";
-import {
-  ANY_DISPLAY_OPERATING,
-  matchOnlyLost,
-} from "@/systems/navigation/conditions";
+import { ANY_DISPLAY_OPERATING } from "@/systems/navigation/conditions";
 import {
   CAPTAIN_DISPLAYS,
   DISPLAY_IDS,
@@ -25,12 +22,15 @@ import {
 } from "@/systems/shared/drawing";
 import { createPanelPath } from "@/systems/shared/geometry";
 import {
+  matchAnyOperating,
+  matchOnlyLost,
+} from "@/systems/shared/groupConditions";
+import {
   getOppositeSide,
   POSITIONS,
   type Position,
   SIDES,
 } from "@/systems/shared/sides";
-import { matchAnyOperating } from "@/systems/shared/sources";
 import type { ComponentId, Condition } from "@/types/condition";
 import type { Point } from "@/types/drawing";
 import { ANY_DIRECTOR_OPERATING, GUIDANCE_IN_USE } from "./conditions";
@@ -122,7 +122,7 @@ const modeAnnunciations: ElementDefinition[] = [
       drawAnnunciation(
         `${side.letter} SPD`,
         [THRUST_X, MODE_Y],
-        matchOnlyLost(getServoId(getOppositeSide(side)), SERVO_IDS)
+        matchOnlyLost(SERVO_IDS, getServoId(getOppositeSide(side)))
       )
     ),
   ]),

@@ -1,9 +1,8 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { RUDDER } from "@/systems/flight-controls/ids";
 import { ALL_LEGS_EXTENDABLE } from "@/systems/landing-gear/conditions";
-import { matchOneRemaining } from "@/systems/navigation/conditions";
+import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
 import {
-  CCR_IDS,
   GPS_IDS,
   ILS_IDS,
   RADIO_ALTIMETER_IDS,
@@ -14,7 +13,10 @@ import {
   HYDRAULIC_SYSTEM_IDS,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
-import { matchAnyLost } from "@/systems/shared/sources";
+import {
+  matchAnyLost,
+  matchOneRemaining,
+} from "@/systems/shared/groupConditions";
 import type { Condition } from "@/types/condition";
 import { AUTOLAND_STATUS_UNCERTAIN } from "./conditions";
 import { AUTOLAND, AUTOPILOT, AUTOTHROTTLE, COMPUTER_IDS, LAND_3 } from "./ids";
@@ -49,7 +51,7 @@ const NO_AUTOLAND_CAUSES: readonly Cause[] = [
     phrase: "On one autoflight computer",
   },
   {
-    condition: { all: CCR_IDS },
+    condition: BOTH_CCRS_LOST,
     phrase: "With no CCR to run the approach mode",
   },
   {

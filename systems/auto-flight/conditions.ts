@@ -1,7 +1,10 @@
 import { STABILIZER } from "@/systems/flight-controls/ids";
 import { CCR_IDS, IRU_IDS } from "@/systems/navigation/ids";
 import { ENGINE_IDS } from "@/systems/shared/conditions";
-import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
+import {
+  matchAnyLost,
+  matchAnyOperating,
+} from "@/systems/shared/groupConditions";
 import type { Condition } from "@/types/condition";
 import {
   AUTOLAND,

@@ -5,10 +5,6 @@ import {
   RIGHT_ELEVATOR,
 } from "@/systems/flight-controls/ids";
 import {
-  matchLostCount,
-  matchOneRemaining,
-} from "@/systems/navigation/conditions";
-import {
   CCR_IDS,
   FMC_IDS,
   INERTIAL_DATA,
@@ -21,8 +17,13 @@ import {
   matchEngineSecured,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import {
+  matchAnyLost,
+  matchAnyOperating,
+  matchLostCount,
+  matchOneRemaining,
+} from "@/systems/shared/groupConditions";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
 import { autolandEffects } from "./autolandEffects";
 import { ANY_DIRECTOR_OPERATING, GUIDANCE_IN_USE } from "./conditions";
 import {

@@ -1,9 +1,9 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { DIRECT_MODE } from "@/systems/flight-controls/ids";
-import { matchOneRemaining } from "@/systems/navigation/conditions";
 import { DC_BUS_IDS, EICAS } from "@/systems/navigation/ids";
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+import { matchOneRemaining } from "@/systems/shared/groupConditions";
 import { AUTOLAND_STATUS_UNCERTAIN } from "./conditions";
 import {
   AUTOLAND,

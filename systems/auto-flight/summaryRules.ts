@@ -1,7 +1,8 @@
 import {
+  matchAnyFailed,
   matchOneRemaining,
   matchOnlyFailed,
-} from "@/systems/navigation/conditions";
+} from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import {
   getOppositeSide,
@@ -10,7 +11,6 @@ import {
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
 import type { SummaryRule } from "@/types/content";
 import {
   AUTOPILOT,
@@ -89,7 +89,7 @@ const autopilotRules: SummaryRule[] = [
 function defineComputerRule(position: Position): SummaryRule {
   return {
     condition: {
-      allOf: [matchOnlyFailed(getComputerId(position), COMPUTER_IDS)],
+      allOf: [matchOnlyFailed(COMPUTER_IDS, getComputerId(position))],
       operatingIds: [AUTOPILOT],
     },
     sentence: `The autopilot stays engaged without the ${position.id} computer, but LAND 3 is lost.`,

@@ -9,8 +9,8 @@ import {
   INSTRUMENT_BUS_IDS,
 } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { LEFT, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
 import { CHANNELS, type Channel } from "./channels";
 import { BATTERY_DISCHARGING } from "./conditions";
 import { distributionComponents } from "./distributionComponents";

@@ -1,5 +1,6 @@
 import { ENGINE_GENERATOR_IDS } from "@/systems/shared/conditions";
-import { createPair, matchAnyOperating } from "@/systems/shared/sources";
+import { matchAnyOperating } from "@/systems/shared/groupConditions";
+import { createPair } from "@/systems/shared/sources";
 import type { ComponentId, Condition } from "@/types/condition";
 import {
   APU_GENERATOR_IDS,

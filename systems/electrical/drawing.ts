@@ -12,8 +12,8 @@ import {
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { createPair } from "@/systems/shared/sources";
-import type { ComponentId, SupplyPair } from "@/types/condition";
+import { createPair, listPairs } from "@/systems/shared/sources";
+import type { ComponentId } from "@/types/condition";
 import {
   BUS_SOURCE_IDS,
   type Channel,
@@ -38,10 +38,6 @@ const OUTER_X = 46;
 const INNER_X = 118;
 const ENGINE_X = 82;
 const GENERATOR_Y = 108;
-
-function listBusPairs(generator: ComponentId): SupplyPair[] {
-  return MAIN_BUS_IDS.map((bus) => createPair(generator, bus));
-}
 
 function drawPmg(
   position: Position,
@@ -91,7 +87,7 @@ function drawChannel(
     }),
     drawLine(shaft, `${x},80 ${x},108`),
     drawSymbol("generator", generator, [x, GENERATOR_Y], { text: name }),
-    drawLine(listBusPairs(generator), `${x},108 ${x},148`),
+    drawLine(listPairs([generator], MAIN_BUS_IDS), `${x},108 ${x},148`),
     drawLine(
       BUS_SOURCE_IDS[name].map((sourceId) => createPair(sourceId, bus)),
       `${x},148 ${x},172`,
@@ -113,7 +109,7 @@ function drawChannel(
 const busTies: ElementDefinition[] = [
   drawLine(listTiePairs(L1.generator), "46,148 118,148"),
   drawLine(listTiePairs(L2.generator), "118,148 161,148"),
-  drawLine(listBusPairs(LEFT_APU_GENERATOR), "161,108 161,148", {
+  drawLine(listPairs([LEFT_APU_GENERATOR], MAIN_BUS_IDS), "161,108 161,148", {
     junctions: [[161, 148]],
   }),
   drawLine(listTiePairs(LEFT_APU_GENERATOR), "161,148 242,148"),
@@ -124,7 +120,7 @@ const busTies: ElementDefinition[] = [
       [242, 134],
     ],
   }),
-  drawLine(listBusPairs(RIGHT_APU_GENERATOR), "199,108 199,134", {
+  drawLine(listPairs([RIGHT_APU_GENERATOR], MAIN_BUS_IDS), "199,108 199,134", {
     junctions: [[199, 134]],
   }),
   drawLine(listTiePairs(RIGHT_APU_GENERATOR), "199,134 30,148 46,148", {

@@ -1,6 +1,6 @@
 import { ENGINE_IDS } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
-import { matchAnyFailed } from "@/systems/shared/sources";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { MAIN_BUS_IDS } from "./channels";
 import {
   APU_FEEDS_BUSES,

@@ -1,8 +1,10 @@
 import { ENGINE_IDS, INSTRUMENT_BUS_IDS } from "@/systems/shared/conditions";
+import {
+  matchAnyLost,
+  matchOnlyOperating,
+} from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import { SIDES } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
-import type { ComponentId, Condition } from "@/types/condition";
 import type { SummaryRule } from "@/types/content";
 import {
   CHANNELS,
@@ -123,18 +125,14 @@ const BUS_PAIRS = [
   },
 ];
 
-function matchLastBus(bus: ComponentId): Condition {
-  return { operatingIds: [bus], all: MAIN_BUS_IDS.filter((id) => id !== bus) };
-}
-
 const multipleBusRules: SummaryRule[] = [
   ...[L2, R2].map(({ name, bus }) => ({
-    condition: matchLastBus(bus),
+    condition: matchOnlyOperating(MAIN_BUS_IDS, bus),
     sentence: `Only main bus ${name} is left: no center hydraulics, and no way to move the flaps.`,
     priority: Priority.severe + 56,
   })),
   ...[L1, R1].map(({ name, bus }) => ({
-    condition: matchLastBus(bus),
+    condition: matchOnlyOperating(MAIN_BUS_IDS, bus),
     sentence: `Only main bus ${name} is left: no stabilizer, electric spoilers or demand pumps.`,
     priority: Priority.severe + 20,
   })),

@@ -1,7 +1,7 @@
 import { matchEngineSecured } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
 import type { ComponentId, Condition } from "@/types/condition";
 import { matchEngineFailure } from "./conditions";
 import { getSideIds } from "./ids";

@@ -1,6 +1,7 @@
 import { getSideIds as getElectricalIds } from "@/systems/electrical/ids";
-import { matchEngineSecured } from "@/systems/shared/conditions";
-import { getOppositeSide, type Side } from "@/systems/shared/sides";
+import { ENGINE_IDS, matchEngineSecured } from "@/systems/shared/conditions";
+import { matchOnlyLost } from "@/systems/shared/groupConditions";
+import type { Side } from "@/systems/shared/sides";
 import type { Condition } from "@/types/condition";
 import { getSideIds } from "./ids";
 
@@ -32,8 +33,5 @@ export function matchRelightPossible(side: Side): Condition {
 }
 
 export function matchOnlyEngineLost(side: Side): Condition {
-  return {
-    all: [getSideIds(side).engine],
-    operatingIds: [getSideIds(getOppositeSide(side)).engine],
-  };
+  return matchOnlyLost(ENGINE_IDS, getSideIds(side).engine);
 }

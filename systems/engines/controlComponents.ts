@@ -3,9 +3,9 @@ import { getSideIds as getElectricalIds } from "@/systems/electrical/ids";
 import { citeManual, TRAINING_MATERIAL } from "@/systems/shared/citations";
 import { matchFireSwitchPulled } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
 import {
-  matchAnyFailed,
   NEVER,
   requireAll,
   requireAny,

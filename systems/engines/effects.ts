@@ -1,8 +1,8 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
-import { ENGINE_IDS } from "@/systems/shared/conditions";
+import { BOTH_ENGINES_LOST, ENGINE_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed, matchAnyLost } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed, matchAnyLost } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import { engineOutEffects } from "./engineOutEffects";
 import { getSideIds, listBothSideIds } from "./ids";
@@ -138,7 +138,7 @@ export const effects: EffectDefinition[] = [
   },
   ...SIDES.flatMap(defineRunningEffects),
   {
-    trigger: { all: ["navigation.voted-airspeed"], not: { all: ENGINE_IDS } },
+    trigger: { all: ["navigation.voted-airspeed"], not: BOTH_ENGINES_LOST },
     text: "Thrust asymmetry protection is lost with the airspeed data. Nothing trims the good engine at low speed after an engine failure.",
     outcome: "lost",
   },

@@ -1,8 +1,8 @@
 import { MAIN_AC, RAT_GENERATOR } from "@/systems/electrical/ids";
 import { matchEngineSecured } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed, matchAnyLost } from "@/systems/shared/groupConditions";
 import { LEFT, RIGHT, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed, matchAnyLost } from "@/systems/shared/sources";
 import { matchEngineFailure, matchRelightPossible } from "./conditions";
 import { getIgniterBusId, getSideIds } from "./ids";
 

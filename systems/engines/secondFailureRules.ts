@@ -3,10 +3,13 @@ import { MAIN_BUS_IDS } from "@/systems/electrical/channels";
 import { getSideIds as getFireIds } from "@/systems/fire-protection/ids";
 import { RUDDER, STABILIZER } from "@/systems/flight-controls/ids";
 import { getSideIds as getFuelIds, LOW_QUANTITY } from "@/systems/fuel/ids";
-import { matchOnlySystemsLost } from "@/systems/hydraulics/conditions";
 import { ALL_LEGS_EXTENDABLE } from "@/systems/landing-gear/conditions";
 import { BRACES } from "@/systems/landing-gear/ids";
-import { matchLostCount } from "@/systems/navigation/conditions";
+import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
+import {
+  matchLostCount,
+  matchOnlyLost,
+} from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import {
   getOppositeSide,
@@ -56,7 +59,7 @@ const AIRFRAME_FAILURES: readonly SecondFailure[] = [
     priority: Priority.major + 82,
   },
   ...POSITIONS.map(({ id }) => ({
-    condition: matchOnlySystemsLost(`hydraulic.system.${id}`),
+    condition: matchOnlyLost(HYDRAULIC_SYSTEM_IDS, `hydraulic.system.${id}`),
     clause: `${id} hydraulics are lost as well`,
     priority: Priority.major + 74,
   })),

@@ -6,9 +6,9 @@ import {
   RIGHT_APU_GENERATOR,
 } from "@/systems/electrical/ids";
 import { BOTH_ENGINES_LOST, ENGINE_IDS } from "@/systems/shared/conditions";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
 import type { ComponentId } from "@/types/condition";
 import type { SummaryRule } from "@/types/content";
 import { matchEecUnpowered } from "./conditions";

@@ -6,9 +6,9 @@ import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
 import { matchOnlyEngineLost } from "@/systems/engines/conditions";
 import { EICAS } from "@/systems/navigation/ids";
 import { ENGINE_IDS } from "@/systems/shared/conditions";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
 import type { SummaryRule } from "@/types/content";
 import { matchEngineFireBurning, matchLastEngineBottle } from "./conditions";
 import {

@@ -1,7 +1,7 @@
 import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
 import { APU_FIRE_DETECTED, matchHoldArmed } from "@/systems/shared/conditions";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import {
   APU_BOTTLE,

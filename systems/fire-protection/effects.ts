@@ -6,8 +6,8 @@ import {
   matchHoldArmed,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { SIDES } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import {
   APU_AGENT_DELIVERED,

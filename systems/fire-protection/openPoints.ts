@@ -1,8 +1,8 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { APU_FIRE_DETECTED, matchHoldArmed } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
 import {
   APU_DETECTION,
   APU_FIRE,

@@ -1,6 +1,9 @@
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
-import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
+import {
+  matchAnyLost,
+  matchAnyOperating,
+} from "@/systems/shared/groupConditions";
 import {
   PRIMARY_SURFACE_IDS,
   SPOILER_IDS,

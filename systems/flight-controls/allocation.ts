@@ -216,8 +216,3 @@ export const ELECTRIC_SPOILER_IDS = listSpoilerNumbers(
 export const BACKUP_WIRED_SPOILER_IDS = listSpoilerNumbers(
   ({ hasBackupWiring = false }) => hasBackupWiring
 ).map(getSpoilerId);
-
-/** Formats two or more `panelNumbers` for a sentence, as in "3, 5, 10 and 12". */
-export function formatPanelNumbers(panelNumbers: readonly number[]): string {
-  return `${panelNumbers.slice(0, -1).join(", ")} and ${panelNumbers.at(-1)}`;
-}

@@ -1,29 +1,26 @@
 import { ENGINE_IDS, HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import {
+  matchAnyLost,
+  matchAnyOperating,
+  matchExactlyOneLost,
+  matchOnlyLost,
+  matchOnlyOperating,
+} from "@/systems/shared/groupConditions";
+import {
   getOppositeSide,
   POSITIONS,
   type Position,
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import {
-  createPair,
-  matchAnyLost,
-  matchAnyOperating,
-} from "@/systems/shared/sources";
+import { createPair } from "@/systems/shared/sources";
 import {
   ELECTRIC_SPOILER_IDS,
   PRIMARY_SURFACE_IDS,
   SPOILER_IDS,
 } from "./allocation";
-import {
-  matchExactlyOneLost,
-  matchOnlyLost,
-  matchOnlyOperating,
-  PRIMARY_SURFACES_LOST,
-  RAT_PRESSURE_ONLY,
-} from "./conditions";
+import { PRIMARY_SURFACES_LOST, RAT_PRESSURE_ONLY } from "./conditions";
 import {
   ACE_IDS,
   BACKUP_WIRING,

@@ -1,13 +1,17 @@
 import { matchWithMainPower } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
-import { matchAnyFailed, matchAnyLost } from "@/systems/shared/sources";
+import {
+  matchAnyFailed,
+  matchAnyLost,
+  matchExactlyOneLost,
+  matchPartialLoss,
+} from "@/systems/shared/groupConditions";
 import {
   BACKUP_WIRED_SPOILER_IDS,
   HYDRAULIC_SOURCE_IDS,
   PRIMARY_SURFACE_IDS,
   SPOILER_IDS,
 } from "./allocation";
-import { matchExactlyOneLost, matchPartialLoss } from "./conditions";
 import {
   ACE_IDS,
   BACKUP_WIRING,

@@ -1,3 +1,8 @@
+import {
+  matchAnyOperating,
+  matchOnlyLost,
+  matchOnlyOperating,
+} from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import {
   getOppositeSide,
@@ -6,12 +11,11 @@ import {
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { matchAnyOperating } from "@/systems/shared/sources";
+import { formatList } from "@/systems/shared/text";
 import type { SummaryRule } from "@/types/content";
 import {
   BACKUP_WIRED_SPOILER_IDS,
   ELECTRIC_SOURCE_IDS,
-  formatPanelNumbers,
   HYDRAULIC_SOURCE_IDS,
   listSpoilerNumbers,
   PRIMARY_SURFACE_IDS,
@@ -22,8 +26,6 @@ import {
 } from "./allocation";
 import {
   ALL_SURFACES_LOST,
-  matchOnlyLost,
-  matchOnlyOperating,
   PITCH_CONTROL_LOST,
   ROLL_CONTROL_LOST,
 } from "./conditions";
@@ -178,7 +180,7 @@ function defineCabinetRules(cabinetKey: CabinetKey): SummaryRule[] {
     },
     {
       condition: { failedIds: [ace], operatingIds: PRIMARY_SURFACE_IDS },
-      sentence: `Without ACE ${label}, spoilers ${formatPanelNumbers(panelNumbers)} stop. Every main surface still moves.`,
+      sentence: `Without ACE ${label}, spoilers ${formatList(panelNumbers)} stop. Every main surface still moves.`,
       priority: Priority.minor + 65,
     },
   ];

@@ -1,13 +1,17 @@
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import {
+  matchAnyFailed,
+  matchAnyOperating,
+  matchOnlyLost,
+} from "@/systems/shared/groupConditions";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed, matchAnyOperating } from "@/systems/shared/sources";
+import { formatList } from "@/systems/shared/text";
 import type { ComponentId, Condition } from "@/types/condition";
 import {
   BACKUP_WIRED_SPOILER_IDS,
   ELECTRIC_SOURCE_IDS,
   ELECTRIC_SPOILER_IDS,
-  formatPanelNumbers,
   HYDRAULIC_SOURCE_IDS,
   HYDRAULIC_SOURCES,
   listSpoilerNumbers,
@@ -17,7 +21,6 @@ import {
 } from "./allocation";
 import {
   ALL_SURFACES_LOST,
-  matchOnlyLost,
   PITCH_CONTROL_LOST,
   PRIMARY_SURFACES_LOST,
   RAT_PRESSURE_ONLY,
@@ -277,7 +280,7 @@ function defineSpoilerSupplyEffect(
       none: coveringIds,
       not: { anyOf: supersedingConditions },
     },
-    text: `Without ${name}, spoilers ${formatPanelNumbers(panelNumbers)} no longer rise for roll or as a speedbrake.`,
+    text: `Without ${name}, spoilers ${formatList(panelNumbers)} no longer rise for roll or as a speedbrake.`,
     outcome: "lost",
   };
 }

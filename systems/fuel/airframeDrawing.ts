@@ -8,8 +8,8 @@ import {
   mirrorForSide,
   parsePoints,
 } from "@/systems/shared/drawing";
+import { matchAnyOperating } from "@/systems/shared/groupConditions";
 import { LEFT, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyOperating } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import { matchAnyFeeding } from "./conditions";
 import {

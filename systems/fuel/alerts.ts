@@ -4,8 +4,8 @@ import {
   matchWithMainPower,
 } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
 import type { ComponentId, Condition } from "@/types/condition";
 import {
   BALANCE_SYSTEM,

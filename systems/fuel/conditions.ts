@@ -1,6 +1,7 @@
+import { matchAnyOperating } from "@/systems/shared/groupConditions";
 import { getOppositeSide, type Side } from "@/systems/shared/sides";
-import { createPair, matchAnyOperating } from "@/systems/shared/sources";
-import type { ComponentId, Condition, SupplyPair } from "@/types/condition";
+import { createPair, listPairs } from "@/systems/shared/sources";
+import type { ComponentId, Condition } from "@/types/condition";
 import {
   CENTER_EMPTY,
   CENTER_PUMP_IDS,
@@ -32,23 +33,13 @@ export const JETTISON_AVAILABLE: Condition = {
   anyOf: [matchAnyOperating(...CENTER_PUMP_IDS), { none: [MAIN_JETTISON] }],
 };
 
-/** One pair for each combination of `sourceIds` and `manifoldIds`. */
-export function listFeedPairs(
-  sourceIds: readonly ComponentId[],
-  manifoldIds: readonly ComponentId[]
-): SupplyPair[] {
-  return sourceIds.flatMap((sourceId) =>
-    manifoldIds.map((manifoldId) => createPair(sourceId, manifoldId))
-  );
-}
-
 /** At least one of `pumpIds` supplies at least one of `manifoldIds`. */
 export function matchAnyFeeding(
   pumpIds: readonly ComponentId[],
   manifoldIds: readonly ComponentId[]
 ): Condition {
   return {
-    anyOf: listFeedPairs(pumpIds, manifoldIds).map((pair) => ({
+    anyOf: listPairs(pumpIds, manifoldIds).map((pair) => ({
       supplyPairs: [pair],
     })),
   };

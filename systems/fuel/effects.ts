@@ -4,8 +4,8 @@ import {
   matchWithMainPower,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyOperating } from "@/systems/shared/groupConditions";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyOperating } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import {
   ALL_PUMPS_LOST,

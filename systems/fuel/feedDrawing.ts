@@ -12,11 +12,11 @@ import {
 } from "@/systems/shared/drawing";
 import { createBounds, fitUnitPath } from "@/systems/shared/pathData";
 import { getOppositeSide, LEFT, type Side } from "@/systems/shared/sides";
-import { createPair } from "@/systems/shared/sources";
+import { createPair, listPairs } from "@/systems/shared/sources";
 import { NACELLE_OUTLINE } from "@/systems/shared/symbols";
 import type { ComponentId, Condition, SupplyPair } from "@/types/condition";
 import type { Direction, Point } from "@/types/drawing";
-import { listFeedPairs, matchAnyFeeding } from "./conditions";
+import { matchAnyFeeding } from "./conditions";
 import { CENTER_EMPTY, CROSSFEED_VALVE, getSideIds, MANIFOLD_IDS } from "./ids";
 import { listCenterPumpChannels, listMainPumps, type MainPump } from "./pumps";
 
@@ -125,7 +125,7 @@ function drawMainPumpLine(
   junction: Point,
   additionalPairs: readonly SupplyPair[] = []
 ): ElementDefinition[] {
-  const pairs = [...listFeedPairs(pumpIds, MANIFOLD_IDS), ...additionalPairs];
+  const pairs = [...listPairs(pumpIds, MANIFOLD_IDS), ...additionalPairs];
   const junctions = [junction];
   const normalFeedCondition: Condition = {
     ...matchAnyFeeding(pumpIds, MANIFOLD_IDS),
@@ -181,7 +181,7 @@ function drawCenterTankFeed(side: Side): ElementDefinition[] {
   return [
     drawPump(centerPump, [150, 194], "up"),
     drawLabel(side.letter, [131, 194], { componentId: centerPump }),
-    drawLine(listFeedPairs([centerPump], MANIFOLD_IDS), "150,168 150,194", {
+    drawLine(listPairs([centerPump], MANIFOLD_IDS), "150,168 150,194", {
       junctions: [[150, 168]],
     }),
     ...listCenterPumpChannels(side).map(({ atru, name }, index) =>
@@ -204,8 +204,8 @@ function drawManifold(side: Side): ElementDefinition[] {
     drawLine(manifold, "84,168 105,168"),
     drawLine(
       [
-        ...listFeedPairs([centerPump, CROSSFEED_VALVE], [manifold]),
-        ...listFeedPairs([forwardPump, aftPump], [oppositeManifold]),
+        ...listPairs([centerPump, CROSSFEED_VALVE], [manifold]),
+        ...listPairs([forwardPump, aftPump], [oppositeManifold]),
       ],
       "105,168 150,168",
       {
@@ -215,7 +215,7 @@ function drawManifold(side: Side): ElementDefinition[] {
         ],
       }
     ),
-    drawLine(listFeedPairs([CROSSFEED_VALVE], MANIFOLD_IDS), "150,168 180,168"),
+    drawLine(listPairs([CROSSFEED_VALVE], MANIFOLD_IDS), "150,168 180,168"),
   ];
 }
 

@@ -7,13 +7,16 @@ import {
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import {
+  matchAnyLost,
+  matchAnyOperating,
+} from "@/systems/shared/groupConditions";
+import {
   getOppositeSide,
   LEFT,
   RIGHT,
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
 import {
   ALL_PUMPS_LOST,
   CENTER_FUEL_UNUSABLE,

@@ -12,8 +12,8 @@ import {
   matchWithMainPower,
 } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { LEFT, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import { ALL_PUMPS_LOST, matchSingleLeak } from "./conditions";
 import {
   CENTER_EMPTY,

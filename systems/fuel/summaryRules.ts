@@ -1,7 +1,10 @@
-import { matchOneRemaining } from "@/systems/navigation/conditions";
+import {
+  matchAnyFailed,
+  matchAnyOperating,
+  matchOneRemaining,
+} from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed, matchAnyOperating } from "@/systems/shared/sources";
 import type { SummaryRule } from "@/types/content";
 import {
   CENTER_FUEL_UNUSABLE,

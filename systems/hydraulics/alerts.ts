@@ -1,7 +1,7 @@
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
+import { matchOnlyLost } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchOnlySystemsLost } from "./conditions";
 import {
   C1_PUMP,
   C2_PUMP,
@@ -77,7 +77,7 @@ export const alerts: AlertDefinition[] = [
     ({ suffix, lostIds, subject }): AlertDefinition => ({
       text: `HYD PRESS SYS ${suffix}`,
       level: "caution",
-      condition: matchOnlySystemsLost(...lostIds),
+      condition: matchOnlyLost(HYDRAULIC_SYSTEM_IDS, ...lostIds),
       meaning: `${subject} low pressure.`,
     })
   ),

@@ -1,6 +1,7 @@
 import { citeManual, TRAINING_MATERIAL } from "@/systems/shared/citations";
 import { matchFireSwitchPulled } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import {
   CENTER,
   getOppositeSide,
@@ -9,7 +10,6 @@ import {
   RIGHT,
   type Side,
 } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import {
   ALTERNATE_EXTEND_VALVE,
   C1_PUMP,

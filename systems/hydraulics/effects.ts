@@ -1,5 +1,6 @@
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import { matchOnlyLost } from "@/systems/shared/groupConditions";
 import {
   getOppositeSide,
   POSITIONS,
@@ -9,7 +10,6 @@ import {
 } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
-import { matchOnlySystemsLost } from "./conditions";
 import {
   C1_PUMP,
   C2_PUMP,
@@ -61,7 +61,8 @@ function defineSystemEffects({ id }: Position): EffectDefinition[] {
       relatedCardIds: ["flight-controls"],
     },
     {
-      trigger: matchOnlySystemsLost(
+      trigger: matchOnlyLost(
+        HYDRAULIC_SYSTEM_IDS,
         ...HYDRAULIC_SYSTEM_IDS.filter((systemId) => systemId !== system)
       ),
       text: `Only the ${id} system has pressure. Expect degraded handling, a faster approach and a longer landing, at the nearest suitable airport.`,

@@ -3,8 +3,8 @@ import {
   HYDRAULIC_SYSTEM_IDS,
 } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import {
   C1_PUMP,
   CENTER_RESERVOIR,

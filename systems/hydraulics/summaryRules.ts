@@ -1,4 +1,5 @@
 import { ENGINE_IDS, HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
+import { matchOnlyLost } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import {
   getOppositeSide,
@@ -7,7 +8,6 @@ import {
   type Side,
 } from "@/systems/shared/sides";
 import type { SummaryRule } from "@/types/content";
-import { matchOnlySystemsLost } from "./conditions";
 import {
   C1_PUMP,
   C2_PUMP,
@@ -68,7 +68,7 @@ function defineSystemLossRules(side: Side): SummaryRule[] {
   const spoilerPairs = side === LEFT ? "one spoiler pair" : "two spoiler pairs";
   return [
     {
-      condition: matchOnlySystemsLost(system, CENTER_SYSTEM),
+      condition: matchOnlyLost(HYDRAULIC_SYSTEM_IDS, system, CENTER_SYSTEM),
       sentence: `${side.title} and center hydraulics are lost. Only the ${oppositeSide.id} system keeps its pressure.`,
       priority: Priority.severe + 61,
     },
@@ -76,13 +76,13 @@ function defineSystemLossRules(side: Side): SummaryRule[] {
       condition: {
         all: [engine, demandPump],
         none: [reservoir],
-        allOf: [matchOnlySystemsLost(system)],
+        allOf: [matchOnlyLost(HYDRAULIC_SYSTEM_IDS, system)],
       },
       sentence: `The ${side.id} engine and demand pump are both out, so ${side.id} hydraulics are lost.`,
       priority: Priority.major + 75,
     },
     {
-      condition: matchOnlySystemsLost(system),
+      condition: matchOnlyLost(HYDRAULIC_SYSTEM_IDS, system),
       sentence: `${side.title} hydraulics are lost, and with them the ${side.id} reverser and ${spoilerPairs}.`,
       priority: Priority.major + 20,
     },
@@ -126,7 +126,7 @@ const bothSidesPumpRules: SummaryRule[] = [
 const centerRules: SummaryRule[] = [
   {
     condition: {
-      allOf: [matchOnlySystemsLost(CENTER_SYSTEM)],
+      allOf: [matchOnlyLost(HYDRAULIC_SYSTEM_IDS, CENTER_SYSTEM)],
       operatingIds: ["high-lift.flap-drive", "high-lift.slat-drive"],
       none: ["gear.alternate-pump"],
     },
@@ -135,7 +135,7 @@ const centerRules: SummaryRule[] = [
     priority: Priority.major + 31,
   },
   {
-    condition: matchOnlySystemsLost(CENTER_SYSTEM),
+    condition: matchOnlyLost(HYDRAULIC_SYSTEM_IDS, CENTER_SYSTEM),
     sentence:
       "Center hydraulics are lost, and with them normal flap drive and gear extension.",
     priority: Priority.major + 30,
@@ -169,7 +169,7 @@ const centerRules: SummaryRule[] = [
 export const summaryRules: SummaryRule[] = [
   ...tripleLossRules,
   {
-    condition: matchOnlySystemsLost(LEFT_SYSTEM, RIGHT_SYSTEM),
+    condition: matchOnlyLost(HYDRAULIC_SYSTEM_IDS, LEFT_SYSTEM, RIGHT_SYSTEM),
     sentence:
       "Left and right hydraulics are lost. Only the center system keeps its pressure.",
     priority: Priority.severe + 60,

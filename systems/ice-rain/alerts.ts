@@ -1,5 +1,6 @@
 import { matchWithMainPower } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import {
   CENTER,
   POSITIONS,
@@ -7,7 +8,6 @@ import {
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import {
   getPitotHeatId,
   getSideIds,

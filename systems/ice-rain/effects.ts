@@ -1,9 +1,15 @@
 import {
-  ENGINE_IDS,
+  BOTH_ENGINES_LOST,
   HYDRAULIC_SYSTEM_IDS,
   matchWithMainPower,
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import {
+  matchAnyLost,
+  matchAnyOperating,
+  matchOnlyLost,
+  matchOnlyOperating,
+} from "@/systems/shared/groupConditions";
 import {
   CENTER,
   getOppositeSide,
@@ -12,12 +18,7 @@ import {
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
-import {
-  matchLastPitotHeat,
-  matchOnlyPitotHeatLost,
-  WING_HEAT_UNPOWERED,
-} from "./conditions";
+import { WING_HEAT_UNPOWERED } from "./conditions";
 import {
   DETECTOR_IDS,
   ENGINE_INLET_IDS,
@@ -50,12 +51,12 @@ const totalLossEffects: EffectDefinition[] = [
     outcome: "lost",
   },
   {
-    trigger: { all: ENGINE_IDS },
+    trigger: BOTH_ENGINES_LOST,
     text: "With both engines stopped, there is no hot air for their inlets and cores.",
     outcome: "lost",
   },
   {
-    trigger: { all: ENGINE_INLET_IDS, not: { all: ENGINE_IDS } },
+    trigger: { all: ENGINE_INLET_IDS, not: BOTH_ENGINES_LOST },
     text: "Neither engine inlet is heated, so icing must be avoided.",
     outcome: "lost",
   },
@@ -144,18 +145,18 @@ function definePitotEffects(position: Position): EffectDefinition[] {
     position === CENTER ? ", which would affect standby airspeed" : "";
   return [
     {
-      trigger: matchLastPitotHeat(pitotHeat),
+      trigger: matchOnlyOperating(PITOT_HEAT_IDS, pitotHeat),
       text: `Two pitot probes are unheated and may ice up. Only the ${position.id} one is protected.`,
       outcome: "lost",
     },
     {
-      trigger: matchOnlyPitotHeatLost(pitotHeat),
+      trigger: matchOnlyLost(PITOT_HEAT_IDS, pitotHeat),
       text: `The ${position.id} pitot probe is unheated and may ice up${standbyRisk}.`,
       outcome: "lost",
     },
     {
       trigger: {
-        allOf: [matchOnlyPitotHeatLost(pitotHeat)],
+        allOf: [matchOnlyLost(PITOT_HEAT_IDS, pitotHeat)],
         operatingIds: [VOTED_AIRSPEED, ...otherProbeIds],
       },
       text: `If the ${position.id} pitot ices up, the other two still give a voted airspeed.`,

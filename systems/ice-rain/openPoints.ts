@@ -4,8 +4,8 @@ import {
   matchWithMainPower,
 } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { CENTER, LEFT, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import {
   getPitotHeatId,
   getSideIds,

@@ -1,4 +1,8 @@
 import { ENGINE_IDS } from "@/systems/shared/conditions";
+import {
+  matchOnlyLost,
+  matchOnlyOperating,
+} from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import {
   getOppositeSide,
@@ -8,7 +12,6 @@ import {
   type Side,
 } from "@/systems/shared/sides";
 import type { SummaryRule } from "@/types/content";
-import { matchLastPitotHeat, matchOnlyPitotHeatLost } from "./conditions";
 import {
   BACKUP_WINDOW_HEAT_IDS,
   CORE_ANTI_ICE_IDS,
@@ -204,14 +207,14 @@ function definePitotRules(position: Position): SummaryRule[] {
   const pitotHeat = getPitotHeatId(position);
   return [
     {
-      condition: matchLastPitotHeat(pitotHeat),
+      condition: matchOnlyOperating(PITOT_HEAT_IDS, pitotHeat),
       sentence: `Only the ${position.id} pitot probe is still heated. The other two may ice up.`,
       priority: Priority.minor + 85,
     },
     {
       condition: {
         failedIds: [pitotHeat],
-        allOf: [matchOnlyPitotHeatLost(pitotHeat)],
+        allOf: [matchOnlyLost(PITOT_HEAT_IDS, pitotHeat)],
       },
       sentence: `The ${position.id} pitot probe may ice up. The other two are still heated.`,
       priority: Priority.minor + 30,

@@ -1,6 +1,6 @@
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import { DOORS_OPEN, DOWN_SELECTED, matchLegDown } from "./conditions";
 import {

@@ -1,7 +1,8 @@
+import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
 import { citeManual, TRAINING_MATERIAL } from "@/systems/shared/citations";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { BOTH_CCRS_LOST } from "./conditions";
+import { formatList } from "@/systems/shared/text";
 import {
   ANTISKID,
   AUTOBRAKE,
@@ -41,7 +42,7 @@ function defineBrakeChannel({
   controller,
   wheelNumbers,
 }: BrakeChannel): ComponentDefinition[] {
-  const brakeNames = `brakes ${wheelNumbers.join(" and ")}`;
+  const brakeNames = `brakes ${formatList(wheelNumbers)}`;
   return [
     {
       id: powerSupply,

@@ -1,12 +1,13 @@
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
-import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { createPair, matchAnyOperating } from "@/systems/shared/sources";
-import type { Condition } from "@/types/condition";
 import {
-  ANY_BRAKE_OPERATING,
-  MAIN_LEGS_EXTENDABLE,
-  matchLostBrakeCount,
-} from "./conditions";
+  matchAnyOperating,
+  matchLostCount,
+} from "@/systems/shared/groupConditions";
+import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
+import { createPair } from "@/systems/shared/sources";
+import { formatList } from "@/systems/shared/text";
+import type { Condition } from "@/types/condition";
+import { ANY_BRAKE_OPERATING, MAIN_LEGS_EXTENDABLE } from "./conditions";
 import {
   ANTISKID,
   AUTOBRAKE,
@@ -49,7 +50,7 @@ function defineWheelPairEffect({
       all: [controller],
       allOf: [matchAnyOperating(...listSideBrakeIds(side))],
     },
-    text: `Wheels ${wheelNumbers.join(" and ")}, the ${side.id} ${position} pair, roll free. No other controller can work their brakes.`,
+    text: `Wheels ${formatList(wheelNumbers)}, the ${side.id} ${position} pair, roll free. No other controller can work their brakes.`,
     outcome: "lost",
   };
 }
@@ -63,7 +64,7 @@ function defineBatteryTakeoverEffect({
       supplyPairs: [createPair(HOT_BATTERY_BUS, powerSupply)],
       operatingIds: [MAIN_AC, ...wheelNumbers.map(getBrakeId)],
     },
-    text: `Brakes ${wheelNumbers.join(" and ")} still work: their power supply has moved from its TRU to the hot battery bus.`,
+    text: `Brakes ${formatList(wheelNumbers)} still work: their power supply has moved from its TRU to the hot battery bus.`,
     outcome: "kept",
     severity: "backup",
   };
@@ -86,7 +87,7 @@ const brakeLossEffects: EffectDefinition[] = [
     outcome: "limited",
   },
   {
-    trigger: matchLostBrakeCount(1),
+    trigger: matchLostCount(BRAKE_IDS, 1),
     text: "Seven brakes share the stop. The BRAKES message appears only when a second one is lost.",
     outcome: "limited",
   },

@@ -1,12 +1,13 @@
+import {
+  matchAnyOperating,
+  matchLostCount,
+  matchOnlyLost,
+} from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyOperating } from "@/systems/shared/sources";
+import { formatList } from "@/systems/shared/text";
 import type { SummaryRule } from "@/types/content";
-import {
-  ANY_BRAKE_OPERATING,
-  matchLostBrakeCount,
-  matchOnlyBrakesLost,
-} from "./conditions";
+import { ANY_BRAKE_OPERATING } from "./conditions";
 import {
   ANTISKID,
   AUTOBRAKE,
@@ -28,37 +29,37 @@ const brakeCountRules: SummaryRule[] = [
     priority: Priority.severe + 63,
   },
   {
-    condition: matchLostBrakeCount(7),
+    condition: matchLostCount(BRAKE_IDS, 7),
     sentence:
       "Only one of the eight brakes still works, so there is almost no braking.",
     priority: Priority.severe + 3,
   },
   {
-    condition: matchLostBrakeCount(6),
+    condition: matchLostCount(BRAKE_IDS, 6),
     sentence:
       "Only two of the eight brakes still work, so stopping takes far more runway.",
     priority: Priority.severe + 2,
   },
   {
-    condition: matchLostBrakeCount(5),
+    condition: matchLostCount(BRAKE_IDS, 5),
     sentence:
       "Only three of the eight brakes still work, so stopping takes far more runway.",
     priority: Priority.major + 7,
   },
   {
-    condition: matchLostBrakeCount(4),
+    condition: matchLostCount(BRAKE_IDS, 4),
     sentence:
       "Half of the eight brakes are lost, so stopping takes much more runway.",
     priority: Priority.major + 4,
   },
   {
-    condition: matchLostBrakeCount(3),
+    condition: matchLostCount(BRAKE_IDS, 3),
     sentence:
       "Three brakes are lost. The five that are left need more runway to stop.",
     priority: Priority.moderate + 5,
   },
   {
-    condition: matchLostBrakeCount(2),
+    condition: matchLostCount(BRAKE_IDS, 2),
     sentence:
       "Two brakes are lost. The six that are left need more runway to stop.",
     priority: Priority.minor + 60,
@@ -71,7 +72,7 @@ function defineTruckRules(side: Side): SummaryRule[] {
   return [
     {
       condition: {
-        ...matchOnlyBrakesLost(...brakeIds),
+        ...matchOnlyLost(BRAKE_IDS, ...brakeIds),
         failedIds: [getSideIds(side).brakeControlUnit],
       },
       sentence: `No commands reach the four ${side.id} brakes. Only the four on the ${oppositeSide.id} still work.`,
@@ -93,8 +94,11 @@ function defineChannelRules({
   controller,
   wheelNumbers,
 }: BrakeChannel): SummaryRule[] {
-  const onlyPairLost = matchOnlyBrakesLost(...wheelNumbers.map(getBrakeId));
-  const pairName = wheelNumbers.join(" and ");
+  const onlyPairLost = matchOnlyLost(
+    BRAKE_IDS,
+    ...wheelNumbers.map(getBrakeId)
+  );
+  const pairName = formatList(wheelNumbers);
   return [
     {
       condition: { ...onlyPairLost, failedIds: [powerSupply] },
@@ -107,7 +111,7 @@ function defineChannelRules({
       priority: Priority.minor + 61,
     },
     ...wheelNumbers.map((wheelNumber) => ({
-      condition: matchOnlyBrakesLost(getBrakeId(wheelNumber)),
+      condition: matchOnlyLost(BRAKE_IDS, getBrakeId(wheelNumber)),
       sentence: `Wheel ${wheelNumber} has no brake, which leaves seven. No alert shows a single lost brake.`,
       priority: Priority.redundancy + 35,
     })),

@@ -1,15 +1,13 @@
+import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
 import { citeManual, TRAINING_MATERIAL } from "@/systems/shared/citations";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { LEFT, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed, requireAll } from "@/systems/shared/sources";
+import { requireAll } from "@/systems/shared/sources";
 import type { StatusLabelRule } from "@/types/component";
 import type { ComponentId } from "@/types/condition";
 import { brakeComponents } from "./brakeComponents";
-import {
-  BOTH_CCRS_LOST,
-  matchAlternateExtensionNeeded,
-  matchLegDown,
-} from "./conditions";
+import { matchAlternateExtensionNeeded, matchLegDown } from "./conditions";
 import {
   AIR_GROUND_SENSING,
   ALTERNATE_PUMP,

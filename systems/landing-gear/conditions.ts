@@ -1,5 +1,8 @@
+import {
+  matchAnyFailed,
+  matchAnyOperating,
+} from "@/systems/shared/groupConditions";
 import { SIDES } from "@/systems/shared/sides";
-import { matchAnyFailed, matchAnyOperating } from "@/systems/shared/sources";
 import type { ComponentId, Condition } from "@/types/condition";
 import {
   ALTERNATE_PUMP,
@@ -14,11 +17,6 @@ import {
 } from "./ids";
 
 export const DOWN_SELECTED = matchAnyFailed(LEVER_DOWN, ALTERNATE_SWITCH);
-
-/** Either common computing resource can run normal extension and the autobrake. */
-export const BOTH_CCRS_LOST: Condition = {
-  all: ["navigation.ccr.left", "navigation.ccr.right"],
-};
 
 /** An operating leg can be lowered. It is down once the lever or the alternate pump releases it. */
 export function matchLegDown(legId: ComponentId): Condition {
@@ -86,19 +84,3 @@ export const DIFFERENTIAL_BRAKING_AVAILABLE: Condition = {
     ...SIDES.map((side) => matchAnyOperating(...listSideBrakeIds(side))),
   ],
 };
-
-/** `brakeIds` are lost and every other brake is operating. */
-export function matchOnlyBrakesLost(...brakeIds: ComponentId[]): Condition {
-  return {
-    all: brakeIds,
-    operatingIds: BRAKE_IDS.filter((id) => !brakeIds.includes(id)),
-  };
-}
-
-/** Exactly `lostCount` brakes are lost. */
-export function matchLostBrakeCount(lostCount: number): Condition {
-  return {
-    atLeast: { minimumCount: lostCount, ids: BRAKE_IDS },
-    not: { atLeast: { minimumCount: lostCount + 1, ids: BRAKE_IDS } },
-  };
-}

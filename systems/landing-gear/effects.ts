@@ -1,13 +1,13 @@
-import { ENGINE_IDS } from "@/systems/shared/conditions";
+import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
+import { BOTH_ENGINES_LOST, ENGINE_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost } from "@/systems/shared/sources";
 import type { ComponentId, Condition } from "@/types/condition";
 import { brakeEffects } from "./brakeEffects";
 import {
   ALL_LEGS_EXTENDABLE,
   ALL_LEGS_LOCKED_DOWN,
-  BOTH_CCRS_LOST,
   DIFFERENTIAL_BRAKING_AVAILABLE,
   matchAlternateExtensionNeeded,
   matchLegDown,
@@ -138,7 +138,7 @@ const extensionEffects: EffectDefinition[] = [
     trigger: {
       all: [RETRACTION],
       allOf: [ANY_LEG_EXTENDABLE],
-      not: { all: ENGINE_IDS },
+      not: BOTH_ENGINES_LOST,
     },
     text: "Once down, the gear cannot be raised, so a go-around carries its drag.",
     outcome: "lost",

@@ -1,5 +1,6 @@
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
-import { matchAnyFailed, matchAnyLost } from "@/systems/shared/sources";
+import { matchAnyFailed, matchAnyLost } from "@/systems/shared/groupConditions";
+import { formatList } from "@/systems/shared/text";
 import { ANY_BRAKE_OPERATING } from "./conditions";
 import {
   ANTISKID,
@@ -20,7 +21,7 @@ function defineChannelOpenPoints({
   powerSupply,
   wheelNumbers,
 }: BrakeChannel): OpenPointDefinition[] {
-  const brakeNames = `brakes ${wheelNumbers.join(" and ")}`;
+  const brakeNames = `brakes ${formatList(wheelNumbers)}`;
   return [
     {
       kind: "not-specified",

@@ -1,6 +1,6 @@
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
 import type { SummaryRule } from "@/types/content";
 import { brakeSummaryRules } from "./brakeSummaryRules";
 import {

@@ -1,8 +1,10 @@
 import { matchWithMainPower } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
-import { matchAnyLost } from "@/systems/shared/sources";
+import {
+  matchAnyLost,
+  matchOneRemaining,
+} from "@/systems/shared/groupConditions";
 import type { Condition } from "@/types/condition";
-import { matchOneRemaining } from "./conditions";
 import {
   FMC_IDS,
   GPS_IDS,

@@ -5,8 +5,9 @@ import {
 } from "@/systems/shared/citations";
 import { INSTRUMENT_BUS_IDS } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyLost, requireAny } from "@/systems/shared/sources";
+import { requireAny } from "@/systems/shared/sources";
 import {
   ALTERNATE_NAVIGATION,
   CAPTAIN_BUS,

@@ -14,13 +14,14 @@ import {
   createRadialTicksPath,
   listAngles,
 } from "@/systems/shared/geometry";
+import { matchAnyOperating } from "@/systems/shared/groupConditions";
 import {
   createBounds,
   fitUnitPath,
   mapPathPoints,
 } from "@/systems/shared/pathData";
 import { CENTER, LEFT, SIDES, type Side } from "@/systems/shared/sides";
-import { createPair, matchAnyOperating } from "@/systems/shared/sources";
+import { createPair, listPairs } from "@/systems/shared/sources";
 import type { Condition } from "@/types/condition";
 import type { Direction, Point } from "@/types/drawing";
 import {
@@ -162,11 +163,9 @@ function drawPilotDisplay(side: Side): ElementDefinition[] {
       componentId: id,
       visibilityCondition: { all: [id] },
     }),
-    drawLine(
-      CCR_IDS.map((ccr) => createPair(ccr, id)),
-      `${x},114 ${x},104`,
-      { junctions: [[x, 114]] }
-    ),
+    drawLine(listPairs(CCR_IDS, [id]), `${x},114 ${x},104`, {
+      junctions: [[x, 114]],
+    }),
     ...mirrorForSide(side, [
       drawLine([createPair(id, EICAS)], `146,${DISPLAY_Y} 154,${DISPLAY_Y}`),
     ]),

@@ -13,7 +13,7 @@ import {
   drawLostSupply,
 } from "@/systems/shared/markers";
 import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
-import { createPair } from "@/systems/shared/sources";
+import { createPair, listPairs } from "@/systems/shared/sources";
 import type { ComponentId, SupplyPair } from "@/types/condition";
 import type { Point } from "@/types/drawing";
 import { displayDrawing } from "./displayDrawing";
@@ -96,7 +96,7 @@ const DATA_OUTPUTS: readonly DataOutput[] = [
 ];
 
 function listOutputPairs({ id, sourceIds }: DataOutput): SupplyPair[] {
-  return sourceIds.map((sourceId) => createPair(sourceId, id));
+  return listPairs(sourceIds, [id]);
 }
 
 function drawDataOutput(output: DataOutput): ElementDefinition[] {

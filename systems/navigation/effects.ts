@@ -1,15 +1,14 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { ENGINE_IDS, HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
-import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyOperating } from "@/systems/shared/sources";
 import {
-  ANY_DISPLAY_OPERATING,
+  matchAnyOperating,
   matchLostCount,
   matchOneRemaining,
   matchOnlyLost,
-  POSITION_AVAILABLE,
-} from "./conditions";
+} from "@/systems/shared/groupConditions";
+import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
+import { ANY_DISPLAY_OPERATING, POSITION_AVAILABLE } from "./conditions";
 import {
   ALTERNATE_NAVIGATION,
   CAPTAIN_DISPLAYS,
@@ -105,7 +104,7 @@ const flightManagementEffects: EffectDefinition[] = [
       trigger: {
         operatingIds: [MAIN_AC],
         allOf: [
-          matchOnlyLost(getSideIds(side).ccr, CCR_IDS),
+          matchOnlyLost(CCR_IDS, getSideIds(side).ccr),
           ANY_DISPLAY_OPERATING,
         ],
       },
@@ -192,30 +191,30 @@ function defineSingleRadioEffects(side: Side): EffectDefinition[] {
       outcome: "lost",
     },
     {
-      trigger: matchOnlyLost(ids.ils, ILS_IDS),
+      trigger: matchOnlyLost(ILS_IDS, ids.ils),
       text: `All approach guidance comes from the ${oppositeSide.id} receiver, with no second one to check it against.`,
       outcome: "limited",
       relatedCardIds: ["auto-flight"],
     },
     {
-      trigger: matchOnlyLost(ids.radioAltimeter, RADIO_ALTIMETER_IDS),
+      trigger: matchOnlyLost(RADIO_ALTIMETER_IDS, ids.radioAltimeter),
       text: `Height above the ground comes from the ${oppositeSide.id} radio altimeter alone.`,
       outcome: "limited",
       relatedCardIds: ["auto-flight"],
     },
     {
-      trigger: matchOnlyLost(ids.gps, GPS_IDS),
+      trigger: matchOnlyLost(GPS_IDS, ids.gps),
       text: `The ${oppositeSide.id} GPS is enough to keep the position accurate.`,
       outcome: "kept",
     },
     {
-      trigger: matchOnlyLost(ids.surveillance, SURVEILLANCE_IDS),
+      trigger: matchOnlyLost(SURVEILLANCE_IDS, ids.surveillance),
       text: `The ${oppositeSide.id} surveillance unit has its own transponder, TCAS, weather radar and GPWS, and serves alone.`,
       outcome: "kept",
       severity: "backup",
     },
     {
-      trigger: matchOnlyLost(ids.dme, DME_IDS),
+      trigger: matchOnlyLost(DME_IDS, ids.dme),
       text: `The ${side.id} DME is out. The ${oppositeSide.id} one still gives the distance to a ground station.`,
       outcome: "kept",
     },

@@ -1,9 +1,13 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { PFC_IDS } from "@/systems/flight-controls/ids";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
+import {
+  matchAnyFailed,
+  matchOneRemaining,
+  matchOnlyLost,
+} from "@/systems/shared/groupConditions";
 import { SIDES, type Side } from "@/systems/shared/sides";
-import { matchAnyFailed } from "@/systems/shared/sources";
-import { matchOneRemaining, matchOnlyLost } from "./conditions";
+import { BOTH_CCRS_LOST } from "./conditions";
 import {
   CCR_IDS,
   EICAS,
@@ -29,7 +33,7 @@ function defineSideOpenPoints(side: Side): OpenPointDefinition[] {
       kind: "not-confirmed",
       componentId: ils,
       condition: {
-        allOf: [matchOnlyLost(ils, ILS_IDS)],
+        allOf: [matchOnlyLost(ILS_IDS, ils)],
         operatingIds: [EICAS],
       },
       note: `Whether SGL SOURCE APPROACH needs a tuned approach. This card shows it in cruise, as soon as the ${side.id} receiver is lost.`,
@@ -37,7 +41,7 @@ function defineSideOpenPoints(side: Side): OpenPointDefinition[] {
     {
       kind: "not-confirmed",
       componentId: surveillance,
-      condition: matchOnlyLost(surveillance, SURVEILLANCE_IDS),
+      condition: matchOnlyLost(SURVEILLANCE_IDS, surveillance),
       note: `What the crew sees when the ${side.id} surveillance unit is lost. This card lets the other serve, with no EICAS line.`,
     },
   ];
@@ -97,7 +101,7 @@ export const openPoints: OpenPointDefinition[] = [
   {
     kind: "not-confirmed",
     componentId: EICAS,
-    condition: { all: CCR_IDS },
+    condition: BOTH_CCRS_LOST,
     note: "Exactly what goes with both CCRs. This card treats it as the loss of all displays.",
   },
   ...SIDES.flatMap(defineSideOpenPoints),

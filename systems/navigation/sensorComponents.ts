@@ -4,6 +4,7 @@ import {
   TRAINING_MATERIAL,
 } from "@/systems/shared/citations";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import {
   CENTER,
   POSITIONS,
@@ -11,7 +12,7 @@ import {
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { matchAnyLost, requireAny } from "@/systems/shared/sources";
+import { requireAny } from "@/systems/shared/sources";
 import {
   AHRU_IDS,
   AOA_VANE_IDS,

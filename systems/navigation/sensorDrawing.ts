@@ -22,7 +22,7 @@ import {
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { createPair } from "@/systems/shared/sources";
+import { createPair, listPairs } from "@/systems/shared/sources";
 import type { ComponentId, SupplyPair } from "@/types/condition";
 import type { Point } from "@/types/drawing";
 import { drawStandbyDisplay } from "./displayDrawing";
@@ -77,13 +77,6 @@ function drawCaption(
   [x, y]: Point
 ): ElementDefinition {
   return drawLabel(text, [x, y + 21], { componentId });
-}
-
-function listPairs(
-  sourceIds: readonly ComponentId[],
-  targetId: ComponentId
-): SupplyPair[] {
-  return sourceIds.map((sourceId) => createPair(sourceId, targetId));
 }
 
 function listVanePairs(position: Position): SupplyPair[] {
@@ -159,9 +152,9 @@ function drawAoaVane(side: Side): ElementDefinition[] {
   ];
 }
 
-const ALTITUDE_PAIRS = listPairs(STATIC_IDS, VOTED_ALTITUDE);
+const ALTITUDE_PAIRS = listPairs(STATIC_IDS, [VOTED_ALTITUDE]);
 const ISFD_ROUTE = `118,${LOWER_ROW_Y} 118,319 88,329`;
-const VANE_PAIRS = listPairs(AOA_VANE_IDS, BACKUP_AIRSPEED);
+const VANE_PAIRS = listPairs(AOA_VANE_IDS, [BACKUP_AIRSPEED]);
 
 const airData: ElementDefinition[] = [
   ...POSITIONS.flatMap(drawAirDataColumn),
@@ -175,7 +168,7 @@ const airData: ElementDefinition[] = [
     `58,${MANIFOLD_Y} 178,${MANIFOLD_Y}`
   ),
   drawLine(
-    listPairs(PITOT_IDS, VOTED_AIRSPEED),
+    listPairs(PITOT_IDS, [VOTED_AIRSPEED]),
     `${OUTPUT_X.airspeed},${MANIFOLD_Y} ${OUTPUT_X.airspeed},${OUTPUT_Y}`
   ),
   drawLine(
@@ -268,15 +261,15 @@ const inertialData: ElementDefinition[] = [
     `${INERTIAL_X},${LOWER_ROW_Y} ${INERTIAL_X},${GPS_JUNCTION_Y}`
   ),
   drawLine(
-    listPairs(INERTIAL_UNIT_IDS, INERTIAL_DATA),
+    listPairs(INERTIAL_UNIT_IDS, [INERTIAL_DATA]),
     `${INERTIAL_X},${OUTPUT_Y} ${INERTIAL_X},${UPPER_ROW_Y}`
   ),
   drawLine(
-    [...listPairs(AHRU_IDS, INERTIAL_DATA), ...SIDES.map(createGpsPair)],
+    [...listPairs(AHRU_IDS, [INERTIAL_DATA]), ...SIDES.map(createGpsPair)],
     `${INERTIAL_X},${UPPER_ROW_Y} ${INERTIAL_X},${LOWER_ROW_Y}`
   ),
   drawLine(
-    listPairs(GPS_IDS, BACKUP_ALTITUDE),
+    listPairs(GPS_IDS, [BACKUP_ALTITUDE]),
     `${INERTIAL_X},${GPS_JUNCTION_Y} 349,${MANIFOLD_Y} ${OUTPUT_X.backupAltitude},${OUTPUT_Y}`,
     {
       junctions: [[getInertialX(RIGHT, 28), GPS_JUNCTION_Y]],

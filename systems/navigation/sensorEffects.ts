@@ -1,18 +1,21 @@
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import {
+  matchAnyLost,
+  matchAnyOperating,
+  matchLostCount,
+  matchOneRemaining,
+  matchOnlyLost,
+} from "@/systems/shared/groupConditions";
+import {
   CENTER,
   getOppositeSide,
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
-import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
 import {
   ANY_DISPLAY_OPERATING,
   ISFD_AIRSPEED_IN_USE,
   ISFD_ALTITUDE_IN_USE,
-  matchLostCount,
-  matchOneRemaining,
-  matchOnlyLost,
 } from "./conditions";
 import {
   AOA_VANE_IDS,
@@ -128,7 +131,7 @@ export const dataLossEffects: EffectDefinition[] = [
 function defineVaneEffect(side: Side): EffectDefinition {
   return {
     trigger: {
-      allOf: [matchOnlyLost(getSideIds(side).aoaVane, AOA_VANE_IDS)],
+      allOf: [matchOnlyLost(AOA_VANE_IDS, getSideIds(side).aoaVane)],
       none: [BACKUP_AIRSPEED],
     },
     text: `The backup airspeed, AOA SPD, now depends on the ${getOppositeSide(side).id} vane alone.`,

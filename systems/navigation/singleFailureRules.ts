@@ -1,3 +1,4 @@
+import { matchOnlyFailed } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import {
   CENTER,
@@ -10,7 +11,7 @@ import {
   type Side,
 } from "@/systems/shared/sides";
 import type { SummaryRule } from "@/types/content";
-import { ANY_DISPLAY_OPERATING, matchOnlyFailed } from "./conditions";
+import { ANY_DISPLAY_OPERATING } from "./conditions";
 import {
   AOA_VANE_IDS,
   DME_IDS,
@@ -35,7 +36,7 @@ function definePressureSensorRules(position: Position): SummaryRule[] {
   return [
     {
       condition: {
-        allOf: [matchOnlyFailed(getPitotId(position), PITOT_IDS)],
+        allOf: [matchOnlyFailed(PITOT_IDS, getPitotId(position))],
         operatingIds: [VOTED_AIRSPEED],
       },
       sentence: isCenter
@@ -44,7 +45,7 @@ function definePressureSensorRules(position: Position): SummaryRule[] {
       priority: Priority.redundancy + 30,
     },
     {
-      condition: matchOnlyFailed(getStaticId(position), STATIC_IDS),
+      condition: matchOnlyFailed(STATIC_IDS, getStaticId(position)),
       sentence: isCenter
         ? "The standby display has lost its static source. Two others give the main altitude."
         : `The ${position.id} static system is voted out, and two still give altitude. No alert shows it.`,
@@ -67,42 +68,42 @@ function defineSideRules(side: Side): SummaryRule[] {
       priority: Priority.minor + 49,
     },
     {
-      condition: matchOnlyFailed(ids.ils, ILS_IDS),
+      condition: matchOnlyFailed(ILS_IDS, ids.ils),
       sentence: `Both pilots now share the ${oppositeSide.id} approach receiver, which rules out LAND 3.`,
       priority: Priority.minor + 48,
     },
     {
-      condition: matchOnlyFailed(ids.radioAltimeter, RADIO_ALTIMETER_IDS),
+      condition: matchOnlyFailed(RADIO_ALTIMETER_IDS, ids.radioAltimeter),
       sentence: `Both pilots now share the ${oppositeSide.id} radio altimeter, which rules out LAND 3.`,
       priority: Priority.minor + 20,
     },
     {
-      condition: matchOnlyFailed(ids.gps, GPS_IDS),
+      condition: matchOnlyFailed(GPS_IDS, ids.gps),
       sentence: `The ${oppositeSide.id} GPS alone keeps the position accurate, with no second one behind it.`,
       priority: Priority.redundancy + 57,
     },
     {
-      condition: matchOnlyFailed(ids.surveillance, SURVEILLANCE_IDS),
+      condition: matchOnlyFailed(SURVEILLANCE_IDS, ids.surveillance),
       sentence: `The ${oppositeSide.id} unit alone runs radar, TCAS, GPWS and transponder. No alert shows it.`,
       priority: Priority.redundancy + 35,
     },
     {
-      condition: matchOnlyFailed(ids.iru, INERTIAL_UNIT_IDS),
+      condition: matchOnlyFailed(INERTIAL_UNIT_IDS, ids.iru),
       sentence: `The ${oppositeSide.id} IRU and both AHRUs still give attitude and position. No alert shows it.`,
       priority: Priority.redundancy + 32,
     },
     {
-      condition: matchOnlyFailed(ids.ahru, INERTIAL_UNIT_IDS),
+      condition: matchOnlyFailed(INERTIAL_UNIT_IDS, ids.ahru),
       sentence: `Both IRUs and the ${oppositeSide.id} AHRU still give attitude and heading. No alert shows it.`,
       priority: Priority.redundancy + 25,
     },
     {
-      condition: matchOnlyFailed(ids.aoaVane, AOA_VANE_IDS),
+      condition: matchOnlyFailed(AOA_VANE_IDS, ids.aoaVane),
       sentence: `Only the ${oppositeSide.id} vane senses angle of attack for AOA SPD. No alert shows it.`,
       priority: Priority.redundancy + 20,
     },
     {
-      condition: matchOnlyFailed(ids.dme, DME_IDS),
+      condition: matchOnlyFailed(DME_IDS, ids.dme),
       sentence: `Only the ${oppositeSide.id} DME gives distance to a station. No alert shows it.`,
       priority: Priority.redundancy + 10,
     },
@@ -131,7 +132,7 @@ const computerRules: SummaryRule[] = [
     priority: Priority.minor + 30,
   },
   ...FMC_IDS.map((id, index) => ({
-    condition: matchOnlyFailed(id, FMC_IDS),
+    condition: matchOnlyFailed(FMC_IDS, id),
     sentence: `Without FMC ${index + 1}, the other two still hold the route. No alert shows it.`,
     priority: Priority.redundancy + 28,
   })),

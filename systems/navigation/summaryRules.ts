@@ -1,12 +1,13 @@
 import { SECONDARY_MODE } from "@/systems/flight-controls/ids";
-import { Priority } from "@/systems/shared/priorities";
-import { matchAnyFailed, matchAnyOperating } from "@/systems/shared/sources";
-import type { SummaryRule } from "@/types/content";
 import {
+  matchAnyFailed,
+  matchAnyOperating,
   matchLostCount,
   matchOneRemaining,
-  POSITION_AVAILABLE,
-} from "./conditions";
+} from "@/systems/shared/groupConditions";
+import { Priority } from "@/systems/shared/priorities";
+import type { SummaryRule } from "@/types/content";
+import { POSITION_AVAILABLE } from "./conditions";
 import {
   AHRU_IDS,
   ALTERNATE_NAVIGATION,

@@ -1,6 +1,6 @@
 import type { Condition } from "@/types/condition";
+import { matchAnyFailed } from "./groupConditions";
 import type { Side } from "./sides";
-import { matchAnyFailed } from "./sources";
 
 // Conditions that several systems test.
 

@@ -29,19 +29,14 @@ export function createPair(
   return { sourceId, targetId };
 }
 
-/** Holds while at least one of `ids` is failed or unavailable. */
-export function matchAnyLost(...ids: ComponentId[]): Condition {
-  return { atLeast: { minimumCount: 1, ids } };
-}
-
-/** Holds while at least one of `ids` is in the failure set. */
-export function matchAnyFailed(...ids: ComponentId[]): Condition {
-  return { not: { notFailedIds: ids } };
-}
-
-/** Holds while at least one of `ids` is operating. */
-export function matchAnyOperating(...ids: ComponentId[]): Condition {
-  return { not: { notOperatingIds: ids } };
+/** One pair for each combination of `sourceIds` and `targetIds`. */
+export function listPairs(
+  sourceIds: readonly ComponentId[],
+  targetIds: readonly ComponentId[]
+): SupplyPair[] {
+  return sourceIds.flatMap((sourceId) =>
+    targetIds.map((targetId) => createPair(sourceId, targetId))
+  );
 }
 
 /** The `activationCondition` of a unit that stays on standby in cruise. */

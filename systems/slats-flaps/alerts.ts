@@ -1,5 +1,5 @@
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
-import { matchAnyFailed } from "@/systems/shared/sources";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { matchPrimaryFailureDetected } from "./conditions";
 import {
   ALTERNATE_SWITCH,

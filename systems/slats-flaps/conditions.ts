@@ -1,4 +1,4 @@
-import { matchAnyFailed } from "@/systems/shared/sources";
+import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import type { Condition } from "@/types/condition";
 import {
   ALTERNATE_CONTROL,

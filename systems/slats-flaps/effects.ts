@@ -1,6 +1,9 @@
 import { ENGINE_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
-import { matchAnyLost, matchAnyOperating } from "@/systems/shared/sources";
+import {
+  matchAnyLost,
+  matchAnyOperating,
+} from "@/systems/shared/groupConditions";
 import type { Condition } from "@/types/condition";
 import {
   BOTH_IN_ALTERNATE_MODE,

@@ -1,5 +1,5 @@
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
-import { matchAnyLost } from "@/systems/shared/sources";
 import type { SummaryRule } from "@/types/content";
 import {
   BOTH_IN_ALTERNATE_MODE,
