@@ -1,14 +1,15 @@
+import { getServoId } from "@/systems/auto-flight/ids";
 import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
 import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
 import type { Condition } from "@/types/condition";
 import type { Capability } from "@/types/content";
 
-function matchAutothrottleOn({ id }: Side): Condition {
+function matchAutothrottleOn(side: Side): Condition {
   return {
     operatingIds: [
       "autoflight.autothrottle",
-      `autoflight.autothrottle-servo.${id}`,
-      `engine.${id}`,
+      getServoId(side),
+      `engine.${side.id}`,
     ],
   };
 }

@@ -1,23 +1,21 @@
+import {
+  ALL_LEGS_EXTENDABLE,
+  ANY_LEG_EXTENDABLE,
+  RESERVE_STEERING_POSSIBLE,
+} from "@/systems/landing-gear/conditions";
+import {
+  BRACES,
+  BRAKE_IDS,
+  listSideBrakeIds,
+  TILLER_IDS,
+} from "@/systems/landing-gear/ids";
 import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
 import { matchAnyFailed, matchAnyLost } from "@/systems/shared/groupConditions";
-import type { Side } from "@/systems/shared/sides";
+import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import type { Condition } from "@/types/condition";
 import type { Capability, CapabilityRule } from "@/types/content";
 
-const LEGS_USABLE = ["gear.leg.nose", "gear.leg.left", "gear.leg.right"].map(
-  (leg): Condition => ({
-    anyOf: [
-      { operatingIds: [leg] },
-      { notFailedIds: [leg], none: ["gear.alternate-pump"] },
-    ],
-  })
-);
-const BRACE_FAILED = matchAnyFailed(
-  "gear.drag-brace.left",
-  "gear.drag-brace.right",
-  "gear.side-brace.left",
-  "gear.side-brace.right"
-);
+const BRACE_FAILED = matchAnyFailed(...BRACES.map(({ id }) => id));
 const NORMAL_EXTENSION_LOST: Condition = { all: ["gear.normal-extension"] };
 const NOSE_GEAR_ISOLATED: Condition = {
   failedIds: ["hydraulic.isolation-valve.nose-gear"],
@@ -28,12 +26,12 @@ export const gear: Capability = {
   defaultVerdict: { text: "extends normally", outcome: "kept" },
   rules: [
     {
-      condition: { not: { anyOf: LEGS_USABLE } },
+      condition: { not: ANY_LEG_EXTENDABLE },
       text: "cannot be lowered",
       outcome: "lost",
     },
     {
-      condition: { not: { allOf: LEGS_USABLE } },
+      condition: { not: ALL_LEGS_EXTENDABLE },
       text: "does not come down on every leg",
       outcome: "lost",
     },
@@ -73,30 +71,18 @@ export const gear: Capability = {
   ],
 };
 
-function listBrakeIds(...wheelNumbers: number[]): string[] {
-  return wheelNumbers.map((wheelNumber) => `gear.brake.${wheelNumber}`);
-}
-
-const BRAKE_IDS_BY_SIDE = {
-  left: listBrakeIds(1, 2, 5, 6),
-  right: listBrakeIds(3, 4, 7, 8),
-};
-const BRAKE_IDS = Object.values(BRAKE_IDS_BY_SIDE).flat();
-
-function defineSingleSideRules(
-  lostSideId: Side["id"],
-  brakingSideId: Side["id"]
-): CapabilityRule[] {
-  const lostIds = BRAKE_IDS_BY_SIDE[lostSideId];
+function defineSingleSideRules(lostSide: Side): CapabilityRule[] {
+  const brakingSide = getOppositeSide(lostSide);
+  const lostIds = listSideBrakeIds(lostSide);
   return [
     {
-      condition: { all: lostIds, none: BRAKE_IDS_BY_SIDE[brakingSideId] },
-      text: `work on the ${brakingSideId} side only`,
+      condition: { all: lostIds, none: listSideBrakeIds(brakingSide) },
+      text: `work on the ${brakingSide.id} side only`,
       outcome: "limited",
     },
     {
       condition: { all: lostIds },
-      text: `work on part of the ${brakingSideId} side only`,
+      text: `work on part of the ${brakingSide.id} side only`,
       outcome: "limited",
     },
   ];
@@ -124,8 +110,7 @@ export const brakes: Capability = {
       text: "are not assured without the battery",
       outcome: "lost",
     },
-    ...defineSingleSideRules("left", "right"),
-    ...defineSingleSideRules("right", "left"),
+    ...SIDES.flatMap(defineSingleSideRules),
     {
       condition: {
         all: ["gear.antiskid"],
@@ -158,22 +143,12 @@ export const brakes: Capability = {
   ],
 };
 
-const TILLER_IDS = ["gear.tiller.left", "gear.tiller.right"];
-
 export const steering: Capability = {
   name: "Steering",
   defaultVerdict: { text: "works normally", outcome: "kept" },
   rules: [
     {
-      condition: {
-        failedIds: ["hydraulic.reservoir.center"],
-        notFailedIds: [
-          "gear.steering",
-          "hydraulic.electric-pump.c1",
-          "hydraulic.isolation-valve.nose-gear",
-        ],
-        operatingIds: ["electrical.atru.l1"],
-      },
+      condition: RESERVE_STEERING_POSSIBLE,
       text: "is lost, unless reserve fluid restores it",
       outcome: "lost",
     },

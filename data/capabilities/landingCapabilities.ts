@@ -1,19 +1,12 @@
+import { AUTOLAND_STATUS_UNCERTAIN } from "@/systems/auto-flight/conditions";
+import { SPOILER_IDS } from "@/systems/flight-controls/allocation";
+import { AUTO_SPEEDBRAKE_LOST } from "@/systems/flight-controls/conditions";
 import { matchAnyLost } from "@/systems/shared/groupConditions";
-import { SIDES } from "@/systems/shared/sides";
-import type { Condition } from "@/types/condition";
 import type { Capability } from "@/types/content";
 import { brakes, gear, steering } from "./gearCapabilities";
-import { DRIVES_USABLE, slatsAndFlaps } from "./highLiftCapability";
+import { DRIVES_USABLE, slatsAndFlaps } from "./highLiftCapabilities";
 
-const SPOILER_IDS = Array.from(
-  { length: 14 },
-  (_, index) => `flight-control.spoiler.${index + 1}`
-);
 const SPOILER_LOST = matchAnyLost(...SPOILER_IDS);
-const AUTO_SPEEDBRAKE_LOST = matchAnyLost(
-  "hydraulic.system.center",
-  "flight-control.mode.normal"
-);
 
 const speedbrake: Capability = {
   name: "Speedbrake",
@@ -70,25 +63,6 @@ const reversers: Capability = {
   ],
 };
 
-/** Losses that raise no autoland alert but may lower the status on approach. */
-const DOWNGRADE_POSSIBLE: Condition = {
-  anyOf: [
-    { all: ["navigation.iru.left", "navigation.iru.right"] },
-    matchAnyLost(
-      ...SIDES.flatMap(({ id }) => [
-        `engine.${id}`,
-        `autoflight.autothrottle-servo.${id}`,
-        `navigation.ccr.${id}`,
-      ]),
-      "autoflight.backdrive.column",
-      "autoflight.backdrive.wheel",
-      "autoflight.backdrive.pedal",
-      "gear.steering",
-      "flight-control.stabilizer"
-    ),
-  ],
-};
-
 const autoland: Capability = {
   name: "Autoland",
   defaultVerdict: { text: "is expected to show LAND 3", outcome: "kept" },
@@ -104,7 +78,10 @@ const autoland: Capability = {
       outcome: "lost",
     },
     {
-      condition: { all: ["autoflight.land-3"], allOf: [DOWNGRADE_POSSIBLE] },
+      condition: {
+        all: ["autoflight.land-3"],
+        allOf: [AUTOLAND_STATUS_UNCERTAIN],
+      },
       text: "is expected to show LAND 2 at best",
       outcome: "limited",
     },
@@ -114,7 +91,7 @@ const autoland: Capability = {
       outcome: "limited",
     },
     {
-      condition: DOWNGRADE_POSSIBLE,
+      condition: AUTOLAND_STATUS_UNCERTAIN,
       text: "may be downgraded from LAND 3",
       outcome: "limited",
     },

@@ -10,11 +10,11 @@ import {
   STABILIZER_CHANNELS,
   type StabilizerChannel,
 } from "./allocation";
+import { AUTO_SPEEDBRAKE_LOST } from "./conditions";
 import {
   ACE_IDS,
   BACKUP_WIRING,
   DIRECT_MODE,
-  NORMAL_MODE,
   SECONDARY_MODE,
   STABILIZER,
   STABILIZER_CHANNEL_IDS,
@@ -83,7 +83,7 @@ export const alerts: AlertDefinition[] = [
   {
     text: "AUTO SPEEDBRAKE",
     level: "advisory",
-    condition: matchAnyLost("hydraulic.system.center", NORMAL_MODE),
+    condition: AUTO_SPEEDBRAKE_LOST,
     meaning: "The automatic speedbrake is not available for landing.",
   },
   ...STABILIZER_CHANNELS.map(defineChannelAlert),

@@ -1,11 +1,13 @@
 import { CENTER_FLIGHT_CONTROLS } from "@/systems/hydraulics/ids";
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
+import { matchAnyLost } from "@/systems/shared/groupConditions";
 import type { Condition } from "@/types/condition";
 import { PRIMARY_SURFACE_IDS, SPOILER_IDS } from "./allocation";
 import {
   ELEVATOR_IDS,
   LEFT_AILERON,
   LEFT_FLAPERON,
+  NORMAL_MODE,
   RIGHT_AILERON,
   RIGHT_FLAPERON,
   STABILIZER,
@@ -35,3 +37,8 @@ export const RAT_PRESSURE_ONLY: Condition = {
   all: HYDRAULIC_SYSTEM_IDS,
   operatingIds: [CENTER_FLIGHT_CONTROLS],
 };
+
+export const AUTO_SPEEDBRAKE_LOST = matchAnyLost(
+  "hydraulic.system.center",
+  NORMAL_MODE
+);

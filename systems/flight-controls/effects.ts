@@ -20,7 +20,11 @@ import {
   PRIMARY_SURFACE_IDS,
   SPOILER_IDS,
 } from "./allocation";
-import { PRIMARY_SURFACES_LOST, RAT_PRESSURE_ONLY } from "./conditions";
+import {
+  AUTO_SPEEDBRAKE_LOST,
+  PRIMARY_SURFACES_LOST,
+  RAT_PRESSURE_ONLY,
+} from "./conditions";
 import {
   ACE_IDS,
   BACKUP_WIRING,
@@ -104,7 +108,7 @@ const landingEffects: EffectDefinition[] = [
   },
   {
     trigger: {
-      ...matchAnyLost("hydraulic.system.center", NORMAL_MODE),
+      ...AUTO_SPEEDBRAKE_LOST,
       notOperatingIds: [BACKUP_WIRING],
       not: { all: SPOILER_IDS },
     },

@@ -14,6 +14,8 @@ import {
   LEVER_DOWN,
   listSideBrakeIds,
   MAIN_LEG_IDS,
+  NOSE_GEAR_VALVE,
+  STEERING,
 } from "./ids";
 
 export const DOWN_SELECTED = matchAnyFailed(LEVER_DOWN, ALTERNATE_SWITCH);
@@ -59,6 +61,10 @@ export function matchOnlyLegExtendable(legId: ComponentId): Condition {
   return matchOnlyLegsBlocked(...LEG_IDS.filter((id) => id !== legId));
 }
 
+export const ANY_LEG_EXTENDABLE: Condition = {
+  anyOf: LEG_IDS.map(matchLegExtendable),
+};
+
 export const ALL_LEGS_EXTENDABLE: Condition = {
   allOf: LEG_IDS.map(matchLegExtendable),
 };
@@ -83,4 +89,11 @@ export const DIFFERENTIAL_BRAKING_AVAILABLE: Condition = {
     MAIN_LEGS_EXTENDABLE,
     ...SIDES.map((side) => matchAnyOperating(...listSideBrakeIds(side))),
   ],
+};
+
+/** The center system has lost its fluid, and pump C1 could supply the steering from the reserve. */
+export const RESERVE_STEERING_POSSIBLE: Condition = {
+  failedIds: ["hydraulic.reservoir.center"],
+  notFailedIds: [STEERING, NOSE_GEAR_VALVE, "hydraulic.electric-pump.c1"],
+  operatingIds: ["electrical.atru.l1"],
 };

@@ -8,10 +8,12 @@ import { brakeEffects } from "./brakeEffects";
 import {
   ALL_LEGS_EXTENDABLE,
   ALL_LEGS_LOCKED_DOWN,
+  ANY_LEG_EXTENDABLE,
   DIFFERENTIAL_BRAKING_AVAILABLE,
   matchAlternateExtensionNeeded,
   matchLegDown,
   matchLegExtendable,
+  RESERVE_STEERING_POSSIBLE,
 } from "./conditions";
 import {
   ALTERNATE_PUMP,
@@ -24,17 +26,12 @@ import {
   LEVER_DOWN,
   MAIN_LEG_IDS,
   NORMAL_EXTENSION,
-  NOSE_GEAR_VALVE,
   NOSE_LEG,
   RETRACTION,
   RUDDER,
   STEERING,
   TILLER_IDS,
 } from "./ids";
-
-const ANY_LEG_EXTENDABLE: Condition = {
-  anyOf: LEG_IDS.map(matchLegExtendable),
-};
 
 const ALTERNATE_EXTENSION_NEEDED: Condition = {
   all: [NORMAL_EXTENSION],
@@ -196,9 +193,7 @@ const steeringEffects: EffectDefinition[] = [
   },
   {
     trigger: {
-      failedIds: ["hydraulic.reservoir.center"],
-      notFailedIds: [STEERING, NOSE_GEAR_VALVE, "hydraulic.electric-pump.c1"],
-      operatingIds: ["electrical.atru.l1"],
+      ...RESERVE_STEERING_POSSIBLE,
       allOf: [STEERING_LOST],
     },
     text: "Reserve fluid may bring the steering back for landing, but the crew cannot count on it.",

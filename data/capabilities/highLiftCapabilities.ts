@@ -1,29 +1,29 @@
+import {
+  DRIVES,
+  type Drive,
+  FLAP_DRIVE,
+  SLAT_DRIVE,
+} from "@/systems/slats-flaps/ids";
 import type { Condition } from "@/types/condition";
 import type { Capability, CapabilityRule } from "@/types/content";
 
-type Drive = "slat" | "flap";
-
 /** The drive runs, or would run with ALTN FLAPS selected. */
-function matchDriveUsable(drive: Drive): Condition {
-  const driveId = `high-lift.${drive}-drive`;
+function matchDriveUsable({ id, electricMotor }: Drive): Condition {
   return {
     anyOf: [
-      { operatingIds: [driveId] },
-      { notFailedIds: [driveId], none: [`high-lift.${drive}-electric-motor`] },
+      { operatingIds: [id] },
+      { notFailedIds: [id], none: [electricMotor] },
     ],
   };
 }
 
 function matchElectricDrive(...drives: Drive[]): Condition {
   return {
-    operatingIds: drives.map((drive) => `high-lift.${drive}-electric-motor`),
+    operatingIds: drives.map(({ electricMotor }) => electricMotor),
   };
 }
 
-export const DRIVES_USABLE = [
-  matchDriveUsable("slat"),
-  matchDriveUsable("flap"),
-];
+export const DRIVES_USABLE = DRIVES.map(matchDriveUsable);
 
 const LEVER_CONTROL_LOST: Condition = { all: ["high-lift.lever-control"] };
 
@@ -35,12 +35,12 @@ function defineSingleDriveRules(
   return [
     {
       condition: { allOf: [driveLost, LEVER_CONTROL_LOST] },
-      text: `are down to ${usableDrive}s, by ALTN FLAPS`,
+      text: `are down to ${usableDrive.surface}s, by ALTN FLAPS`,
       outcome: "lost",
     },
     {
       condition: driveLost,
-      text: `are down to ${usableDrive}s only`,
+      text: `are down to ${usableDrive.surface}s only`,
       outcome: "lost",
     },
   ];
@@ -63,25 +63,25 @@ export const slatsAndFlaps: Capability = {
       text: "do not move in any mode",
       outcome: "lost",
     },
-    ...defineSingleDriveRules("flap", "slat"),
-    ...defineSingleDriveRules("slat", "flap"),
+    ...defineSingleDriveRules(FLAP_DRIVE, SLAT_DRIVE),
+    ...defineSingleDriveRules(SLAT_DRIVE, FLAP_DRIVE),
     {
       condition: LEVER_CONTROL_LOST,
       text: "by ALTN FLAPS, to flaps 20 at most",
       outcome: "limited",
     },
     {
-      condition: matchElectricDrive("slat", "flap"),
+      condition: matchElectricDrive(SLAT_DRIVE, FLAP_DRIVE),
       text: "run slowly, on electric motors",
       outcome: "limited",
     },
     {
-      condition: matchElectricDrive("flap"),
+      condition: matchElectricDrive(FLAP_DRIVE),
       text: "both extend, the flaps slowly",
       outcome: "limited",
     },
     {
-      condition: matchElectricDrive("slat"),
+      condition: matchElectricDrive(SLAT_DRIVE),
       text: "both extend, the slats slowly",
       outcome: "limited",
     },
