@@ -1,4 +1,14 @@
-import { getServoId } from "@/systems/auto-flight/ids";
+import {
+  AUTOPILOT,
+  AUTOTHROTTLE,
+  DISENGAGE_BAR,
+  getServoId,
+} from "@/systems/auto-flight/ids";
+import {
+  DIRECT_MODE,
+  NORMAL_MODE,
+  SECONDARY_MODE,
+} from "@/systems/flight-controls/ids";
 import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
 import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
 import type { Condition } from "@/types/condition";
@@ -6,11 +16,7 @@ import type { Capability } from "@/types/content";
 
 function matchAutothrottleOn(side: Side): Condition {
   return {
-    operatingIds: [
-      "autoflight.autothrottle",
-      getServoId(side),
-      `engine.${side.id}`,
-    ],
+    operatingIds: [AUTOTHROTTLE, getServoId(side), `engine.${side.id}`],
   };
 }
 
@@ -21,17 +27,17 @@ export const flightCapabilities: Capability[] = [
     defaultVerdict: { text: "Backup wiring", outcome: "lost" },
     rules: [
       {
-        condition: { operatingIds: ["flight-control.mode.normal"] },
+        condition: { operatingIds: [NORMAL_MODE] },
         text: "Normal",
         outcome: "kept",
       },
       {
-        condition: { operatingIds: ["flight-control.mode.secondary"] },
+        condition: { operatingIds: [SECONDARY_MODE] },
         text: "Secondary",
         outcome: "limited",
       },
       {
-        condition: { operatingIds: ["flight-control.mode.direct"] },
+        condition: { operatingIds: [DIRECT_MODE] },
         text: "Direct",
         outcome: "limited",
       },
@@ -42,12 +48,12 @@ export const flightCapabilities: Capability[] = [
     defaultVerdict: { text: "Available", outcome: "kept" },
     rules: [
       {
-        condition: { failedIds: ["autoflight.disengage-bar"] },
+        condition: { failedIds: [DISENGAGE_BAR] },
         text: "Disengaged",
         outcome: "lost",
       },
       {
-        condition: { all: ["autoflight.autopilot"] },
+        condition: { all: [AUTOPILOT] },
         text: "Lost",
         outcome: "lost",
       },

@@ -1,12 +1,21 @@
+import { MAIN_AC, MAIN_BATTERY } from "@/systems/electrical/ids";
+import { NOSE_GEAR_VALVE } from "@/systems/hydraulics/ids";
 import {
   ALL_LEGS_EXTENDABLE,
   ANY_LEG_EXTENDABLE,
   RESERVE_STEERING_POSSIBLE,
 } from "@/systems/landing-gear/conditions";
 import {
+  ALTERNATE_PUMP,
+  ANTISKID,
+  AUTOBRAKE,
   BRACES,
   BRAKE_IDS,
+  BRAKE_OVERHEAT,
+  DOORS,
   listSideBrakeIds,
+  NORMAL_EXTENSION,
+  STEERING,
   TILLER_IDS,
 } from "@/systems/landing-gear/ids";
 import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
@@ -16,9 +25,9 @@ import type { Condition } from "@/types/condition";
 import type { Capability, CapabilityRule } from "@/types/content";
 
 const BRACE_FAILED = matchAnyFailed(...BRACES.map(({ id }) => id));
-const NORMAL_EXTENSION_LOST: Condition = { all: ["gear.normal-extension"] };
+const NORMAL_EXTENSION_LOST: Condition = { all: [NORMAL_EXTENSION] };
 const NOSE_GEAR_ISOLATED: Condition = {
-  failedIds: ["hydraulic.isolation-valve.nose-gear"],
+  failedIds: [NOSE_GEAR_VALVE],
 };
 
 export const gear: Capability = {
@@ -49,7 +58,7 @@ export const gear: Capability = {
       outcome: "limited",
     },
     {
-      condition: { operatingIds: ["gear.alternate-pump"] },
+      condition: { operatingIds: [ALTERNATE_PUMP] },
       text: "is down by alternate extension, doors open",
       outcome: "limited",
     },
@@ -64,7 +73,7 @@ export const gear: Capability = {
       outcome: "limited",
     },
     {
-      condition: { failedIds: ["gear.doors"] },
+      condition: { failedIds: [DOORS] },
       text: "extends, but its doors do not close",
       outcome: "limited",
     },
@@ -106,14 +115,14 @@ export const brakes: Capability = {
       outcome: "lost",
     },
     {
-      condition: { all: ["electrical.main-ac", "electrical.battery.main"] },
+      condition: { all: [MAIN_AC, MAIN_BATTERY] },
       text: "are not assured without the battery",
       outcome: "lost",
     },
     ...SIDES.flatMap(defineSingleSideRules),
     {
       condition: {
-        all: ["gear.antiskid"],
+        all: [ANTISKID],
         atLeast: { minimumCount: 1, ids: BRAKE_IDS },
       },
       text: "work on fewer wheels, without antiskid",
@@ -121,22 +130,22 @@ export const brakes: Capability = {
     },
     ...[6, 5, 4, 3, 2, 1].map(defineLostBrakeRule),
     {
-      condition: { all: ["gear.antiskid"] },
+      condition: { all: [ANTISKID] },
       text: "by pedal, without antiskid",
       outcome: "limited",
     },
     {
-      condition: { all: ["electrical.main-ac"] },
+      condition: { all: [MAIN_AC] },
       text: "by pedal, backed by the battery",
       outcome: "limited",
     },
     {
-      condition: { all: ["gear.autobrake"] },
+      condition: { all: [AUTOBRAKE] },
       text: "by pedal, with no autobrake",
       outcome: "limited",
     },
     {
-      condition: { failedIds: ["gear.brake-overheat"] },
+      condition: { failedIds: [BRAKE_OVERHEAT] },
       text: "work, but one is hot",
       outcome: "limited",
     },
@@ -152,7 +161,7 @@ export const steering: Capability = {
       text: "is lost, unless reserve fluid restores it",
       outcome: "lost",
     },
-    { condition: { all: ["gear.steering"] }, text: "is lost", outcome: "lost" },
+    { condition: { all: [STEERING] }, text: "is lost", outcome: "lost" },
     {
       condition: BOTH_CCRS_LOST,
       text: "may be lost",

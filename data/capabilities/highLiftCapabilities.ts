@@ -1,7 +1,9 @@
 import {
+  ALTERNATE_SWITCH,
   DRIVES,
   type Drive,
   FLAP_DRIVE,
+  LEVER_CONTROL,
   SLAT_DRIVE,
 } from "@/systems/slats-flaps/ids";
 import type { Condition } from "@/types/condition";
@@ -25,7 +27,7 @@ function matchElectricDrive(...drives: Drive[]): Condition {
 
 export const DRIVES_USABLE = DRIVES.map(matchDriveUsable);
 
-const LEVER_CONTROL_LOST: Condition = { all: ["high-lift.lever-control"] };
+const LEVER_CONTROL_LOST: Condition = { all: [LEVER_CONTROL] };
 
 function defineSingleDriveRules(
   lostDrive: Drive,
@@ -52,7 +54,7 @@ export const slatsAndFlaps: Capability = {
   rules: [
     {
       condition: {
-        failedIds: ["high-lift.alternate-switch"],
+        failedIds: [ALTERNATE_SWITCH],
         not: { anyOf: DRIVES_USABLE },
       },
       text: "do not move by ALTN FLAPS",

@@ -1,6 +1,9 @@
 import { AUTOLAND_STATUS_UNCERTAIN } from "@/systems/auto-flight/conditions";
+import { AUTOLAND, LAND_3 } from "@/systems/auto-flight/ids";
 import { SPOILER_IDS } from "@/systems/flight-controls/allocation";
 import { AUTO_SPEEDBRAKE_LOST } from "@/systems/flight-controls/conditions";
+import { BACKUP_WIRING } from "@/systems/flight-controls/ids";
+import { GPS_IDS } from "@/systems/navigation/ids";
 import { matchAnyLost } from "@/systems/shared/groupConditions";
 import type { Capability } from "@/types/content";
 import { brakes, gear, steering } from "./gearCapabilities";
@@ -15,10 +18,7 @@ const speedbrake: Capability = {
     {
       // The backup wiring connects spoilers 4 and 11 to the control wheel only.
       condition: {
-        anyOf: [
-          { all: SPOILER_IDS },
-          { operatingIds: ["flight-control.direct-wiring"] },
-        ],
+        anyOf: [{ all: SPOILER_IDS }, { operatingIds: [BACKUP_WIRING] }],
       },
       text: "has no panel left",
       outcome: "lost",
@@ -68,7 +68,7 @@ const autoland: Capability = {
   defaultVerdict: { text: "is expected to show LAND 3", outcome: "kept" },
   rules: [
     {
-      condition: { all: ["autoflight.autoland"] },
+      condition: { all: [AUTOLAND] },
       text: "is not available",
       outcome: "lost",
     },
@@ -79,14 +79,14 @@ const autoland: Capability = {
     },
     {
       condition: {
-        all: ["autoflight.land-3"],
+        all: [LAND_3],
         allOf: [AUTOLAND_STATUS_UNCERTAIN],
       },
       text: "is expected to show LAND 2 at best",
       outcome: "limited",
     },
     {
-      condition: { all: ["autoflight.land-3"] },
+      condition: { all: [LAND_3] },
       text: "is expected to show LAND 2",
       outcome: "limited",
     },
@@ -96,7 +96,7 @@ const autoland: Capability = {
       outcome: "limited",
     },
     {
-      condition: { all: ["navigation.gps.left", "navigation.gps.right"] },
+      condition: { all: GPS_IDS },
       text: "on ILS only, not on GLS",
       outcome: "limited",
     },

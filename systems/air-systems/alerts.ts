@@ -1,3 +1,4 @@
+import { FMC_IDS } from "@/systems/navigation/ids";
 import { matchWithMainPower } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
 import { SIDES, type Side } from "@/systems/shared/sides";
@@ -6,7 +7,6 @@ import {
   ALTERNATE_VENTILATION,
   BULK_CARGO_HEAT,
   CABIN_LEAK,
-  FMC_IDS,
   FORWARD_CARGO_HEAT,
   getSideIds,
   OUTFLOW_VALVE_IDS,

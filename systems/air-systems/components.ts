@@ -1,3 +1,5 @@
+import { R1 } from "@/systems/electrical/channels";
+import { MAIN_AC } from "@/systems/electrical/ids";
 import {
   citeManual,
   NOT_CONFIRMED,
@@ -18,7 +20,6 @@ import {
   FORWARD,
   FORWARD_CARGO_HEAT,
   getSideIds,
-  MAIN_AC,
   MANUAL_PRESSURE_CONTROL,
   NEGATIVE_RELIEF_VALVE,
   OUTFLOW_VALVE_IDS,
@@ -280,10 +281,7 @@ const cargoHeat: ComponentDefinition[] = [
     name: "Forward cargo heat",
     description:
       "Warms the forward hold with air that has cooled the electronics, helped by an electric heater. It needs one of the forward cooling fans.",
-    sources: [
-      "electrical.ac-bus.r1",
-      requireFirst(FORWARD.primaryFan, FORWARD.backupFan),
-    ],
+    sources: [R1.bus, requireFirst(FORWARD.primaryFan, FORWARD.backupFan)],
     statusLabels: { degraded: "On backup fan", unavailable: "No heat" },
     sourceCitation: TRAINING_MATERIAL,
   },

@@ -1,3 +1,4 @@
+import { MAIN_AC } from "@/systems/electrical/ids";
 import { matchHoldArmed } from "@/systems/shared/conditions";
 import {
   matchAnyFailed,
@@ -6,13 +7,7 @@ import {
 } from "@/systems/shared/groupConditions";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import type { ComponentId, Condition } from "@/types/condition";
-import {
-  getSideIds,
-  MAIN_AC,
-  OVERRIDE_VALVE_IDS,
-  PACK_IDS,
-  SECTIONS,
-} from "./ids";
+import { getSideIds, OVERRIDE_VALVE_IDS, PACK_IDS, SECTIONS } from "./ids";
 
 export function listCompressorIds(side: Side): ComponentId[] {
   const { compressor1, compressor2 } = getSideIds(side);

@@ -1,3 +1,5 @@
+import { MAIN_AC } from "@/systems/electrical/ids";
+import { FMC_IDS } from "@/systems/navigation/ids";
 import {
   BOTH_ENGINES_LOST,
   ENGINE_IDS,
@@ -21,11 +23,9 @@ import {
   ALTERNATE_VENTILATION,
   BULK_CARGO_HEAT,
   CABIN_LEAK,
-  FMC_IDS,
   FORWARD_CARGO_HEAT,
   getOppositeSection,
   getSideIds,
-  MAIN_AC,
   MANUAL_PRESSURE_CONTROL,
   OUTFLOW_VALVE_IDS,
   PACK_IDS,

@@ -17,12 +17,6 @@ export const CABIN_LEAK = "air.cabin-leak";
 export const PASSENGER_OXYGEN = "air.passenger-oxygen";
 export const FORWARD_CARGO_HEAT = "air.cargo-heat.forward";
 export const BULK_CARGO_HEAT = "air.cargo-heat.bulk";
-export const MAIN_AC = "electrical.main-ac";
-export const FMC_IDS = [
-  "navigation.fmc.1",
-  "navigation.fmc.2",
-  "navigation.fmc.3",
-];
 
 type SideIds = Record<
   | "compressor1"

@@ -1,3 +1,5 @@
+import { MAIN_AC } from "@/systems/electrical/ids";
+import { EICAS } from "@/systems/navigation/ids";
 import {
   BOTH_ENGINES_LOST,
   ENGINE_GENERATOR_IDS,
@@ -13,7 +15,6 @@ import {
   ALTERNATE_VENTILATION,
   CABIN_LEAK,
   getSideIds,
-  MAIN_AC,
   OVERRIDE_VALVE_IDS,
   PACK_IDS,
   PRESSURIZATION,
@@ -102,7 +103,7 @@ export const openPoints: OpenPointDefinition[] = [
   {
     kind: "not-confirmed",
     componentId: PRESSURIZATION,
-    condition: { all: [MAIN_AC], operatingIds: ["navigation.eicas"] },
+    condition: { all: [MAIN_AC], operatingIds: [EICAS] },
     note: "Which air system lines show without main power. This card shows PACK L+R, and hides LIQUID COOLING and EQUIP CLG OVRD.",
   },
   {

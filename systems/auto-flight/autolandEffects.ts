@@ -1,6 +1,7 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { RUDDER } from "@/systems/flight-controls/ids";
 import { ALL_LEGS_EXTENDABLE } from "@/systems/landing-gear/conditions";
+import { STEERING } from "@/systems/landing-gear/ids";
 import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
 import {
   GPS_IDS,
@@ -17,6 +18,7 @@ import {
   matchAnyLost,
   matchOneRemaining,
 } from "@/systems/shared/groupConditions";
+import { FLAP_DRIVE, SLAT_DRIVE } from "@/systems/slats-flaps/ids";
 import type { Condition } from "@/types/condition";
 import { AUTOLAND_STATUS_UNCERTAIN } from "./conditions";
 import { AUTOLAND, AUTOPILOT, AUTOTHROTTLE, COMPUTER_IDS, LAND_3 } from "./ids";
@@ -27,7 +29,7 @@ interface Cause {
   phrase: string;
 }
 
-const HIGH_LIFT_DRIVE_IDS = ["high-lift.flap-drive", "high-lift.slat-drive"];
+const HIGH_LIFT_DRIVE_IDS = [FLAP_DRIVE.id, SLAT_DRIVE.id];
 const AUTOLAND_USABLE: Condition = {
   operatingIds: [AUTOLAND],
   none: HIGH_LIFT_DRIVE_IDS,
@@ -126,7 +128,7 @@ export const autolandEffects: EffectDefinition[] = [
   },
   {
     trigger: {
-      all: ["gear.steering"],
+      all: [STEERING],
       allOf: [AUTOLAND_USABLE, ALL_LEGS_EXTENDABLE],
     },
     text: "The automatic rollout uses nose wheel steering, so do not count on it to hold the centerline.",

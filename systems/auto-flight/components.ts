@@ -1,3 +1,4 @@
+import { MAIN_AC } from "@/systems/electrical/ids";
 import {
   getPfcId,
   LEFT_ELEVATOR,
@@ -289,7 +290,7 @@ const autoland: ComponentDefinition[] = [
       APPROACH_MODE,
       requireAny(...RADIO_ALTIMETER_IDS),
       requireAtLeast(2, ...HYDRAULIC_SYSTEM_IDS),
-      "electrical.main-ac",
+      MAIN_AC,
       RUDDER,
     ],
     inhibitCondition: BOTH_ENGINES_LOST,

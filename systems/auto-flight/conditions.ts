@@ -1,4 +1,5 @@
 import { STABILIZER } from "@/systems/flight-controls/ids";
+import { STEERING } from "@/systems/landing-gear/ids";
 import { CCR_IDS, IRU_IDS } from "@/systems/navigation/ids";
 import { ENGINE_IDS } from "@/systems/shared/conditions";
 import {
@@ -33,7 +34,7 @@ export const AUTOLAND_STATUS_UNCERTAIN: Condition = {
       ...SERVO_IDS,
       ...CCR_IDS,
       ...BACKDRIVE_AXES.map(getBackdriveId),
-      "gear.steering",
+      STEERING,
       STABILIZER
     ),
   ],

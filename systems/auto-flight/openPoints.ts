@@ -1,5 +1,6 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { DIRECT_MODE } from "@/systems/flight-controls/ids";
+import { CENTER_FLIGHT_CONTROLS } from "@/systems/hydraulics/ids";
 import { DC_BUS_IDS, EICAS } from "@/systems/navigation/ids";
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
@@ -39,7 +40,7 @@ export const openPoints: OpenPointDefinition[] = [
     kind: "not-specified",
     componentId: AUTOPILOT,
     condition: {
-      all: [...HYDRAULIC_SYSTEM_IDS, "hydraulic.center-flight-controls"],
+      all: [...HYDRAULIC_SYSTEM_IDS, CENTER_FLIGHT_CONTROLS],
     },
     note: "What the autopilot does with no hydraulic pressure. This card assumes that it disconnects.",
   },

@@ -1,14 +1,9 @@
+import { APU } from "@/systems/apu/ids";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
 import { SIDES, type Side } from "@/systems/shared/sides";
 import { CHANNELS, type Channel } from "./channels";
 import { BATTERY_DISCHARGING } from "./conditions";
-import {
-  APU,
-  APU_BATTERY,
-  getSideIds,
-  HOT_BATTERY_BUS,
-  MAIN_BATTERY,
-} from "./ids";
+import { APU_BATTERY, getSideIds, HOT_BATTERY_BUS, MAIN_BATTERY } from "./ids";
 
 function defineChannelAlerts({
   name,

@@ -1,3 +1,4 @@
+import { APU } from "@/systems/apu/ids";
 import {
   citeManual,
   citePreliminaryManual,
@@ -15,7 +16,6 @@ import { CHANNELS, type Channel } from "./channels";
 import { BATTERY_DISCHARGING } from "./conditions";
 import { distributionComponents } from "./distributionComponents";
 import {
-  APU,
   APU_BATTERY,
   getSideIds,
   MAIN_BATTERY,

@@ -1,3 +1,4 @@
+import { APU } from "@/systems/apu/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawLabel,
@@ -24,7 +25,6 @@ import {
   R2,
 } from "./channels";
 import {
-  APU,
   APU_BATTERY,
   getSideIds,
   LEFT_APU_GENERATOR,

@@ -1,7 +1,6 @@
 import type { Side } from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 
-export const APU = "apu.engine";
 export const LEFT_APU_GENERATOR = "electrical.apu-generator.left";
 export const RIGHT_APU_GENERATOR = "electrical.apu-generator.right";
 export const APU_GENERATOR_IDS = [LEFT_APU_GENERATOR, RIGHT_APU_GENERATOR];

@@ -1,3 +1,4 @@
+import { getCabinetId } from "@/systems/flight-controls/ids";
 import {
   CENTER,
   LEFT,
@@ -21,21 +22,21 @@ export const PMGS: readonly Pmg[] = [
     id: "electrical.pmg.left",
     position: LEFT,
     engineSide: LEFT,
-    cabinet: "flight-control.cabinet.left",
+    cabinet: getCabinetId("left"),
     cabinetName: "L",
   },
   {
     id: "electrical.pmg.center",
     position: CENTER,
     engineSide: LEFT,
-    cabinet: "flight-control.cabinet.c1",
+    cabinet: getCabinetId("c1"),
     cabinetName: "C1",
   },
   {
     id: "electrical.pmg.right",
     position: RIGHT,
     engineSide: RIGHT,
-    cabinet: "flight-control.cabinet.right",
+    cabinet: getCabinetId("right"),
     cabinetName: "R",
   },
 ];

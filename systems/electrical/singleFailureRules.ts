@@ -1,3 +1,4 @@
+import { FIRST_OFFICER_DISPLAYS } from "@/systems/navigation/ids";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
@@ -117,7 +118,7 @@ const standbyRules: SummaryRule[] = [
   {
     condition: {
       failedIds: [CAPTAIN_BUS],
-      operatingIds: ["navigation.displays.first-officer"],
+      operatingIds: [FIRST_OFFICER_DISPLAYS],
     },
     sentence:
       "The captain’s instrument bus is dead. The first officer has the only displays.",
@@ -126,7 +127,7 @@ const standbyRules: SummaryRule[] = [
   {
     condition: {
       failedIds: [FIRST_OFFICER_BUS],
-      operatingIds: ["navigation.displays.first-officer"],
+      operatingIds: [FIRST_OFFICER_DISPLAYS],
     },
     sentence:
       "The first officer’s instrument bus is dead, but that side’s displays stay on.",

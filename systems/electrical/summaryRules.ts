@@ -1,3 +1,4 @@
+import { RAT_PUMP } from "@/systems/hydraulics/ids";
 import { ENGINE_IDS, INSTRUMENT_BUS_IDS } from "@/systems/shared/conditions";
 import {
   matchAnyLost,
@@ -52,7 +53,7 @@ const standbyPowerRules: SummaryRule[] = [
   {
     condition: {
       all: ENGINE_IDS,
-      operatingIds: ["hydraulic.rat-pump"],
+      operatingIds: [RAT_PUMP],
       allOf: [RAT_POWER_ONLY],
     },
     sentence:

@@ -1,3 +1,4 @@
+import { VOTED_AIRSPEED } from "@/systems/navigation/ids";
 import { matchEngineSecured } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
 import { matchAnyFailed } from "@/systems/shared/groupConditions";
@@ -118,7 +119,7 @@ export const alerts: AlertDefinition[] = [
   {
     text: "THRUST ASYM PROT",
     level: "advisory",
-    condition: { all: ["navigation.voted-airspeed"] },
+    condition: { all: [VOTED_AIRSPEED] },
     meaning:
       "Thrust asymmetry protection, which trims the good engine at low speed after an engine failure, is lost.",
   },

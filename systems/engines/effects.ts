@@ -1,4 +1,5 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
+import { VOTED_AIRSPEED } from "@/systems/navigation/ids";
 import { BOTH_ENGINES_LOST, ENGINE_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import { matchAnyFailed, matchAnyLost } from "@/systems/shared/groupConditions";
@@ -138,7 +139,7 @@ export const effects: EffectDefinition[] = [
   },
   ...SIDES.flatMap(defineRunningEffects),
   {
-    trigger: { all: ["navigation.voted-airspeed"], not: BOTH_ENGINES_LOST },
+    trigger: { all: [VOTED_AIRSPEED], not: BOTH_ENGINES_LOST },
     text: "Thrust asymmetry protection is lost with the airspeed data. Nothing trims the good engine at low speed after an engine failure.",
     outcome: "lost",
   },

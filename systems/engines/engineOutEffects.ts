@@ -1,5 +1,6 @@
 import { MAIN_AC } from "@/systems/electrical/ids";
 import { NORMAL_MODE, STABILIZER } from "@/systems/flight-controls/ids";
+import { EICAS } from "@/systems/navigation/ids";
 import {
   BOTH_ENGINES_LOST,
   ENGINE_IDS,
@@ -8,6 +9,7 @@ import {
 } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
+import { FLAP_DRIVE, SLAT_DRIVE } from "@/systems/slats-flaps/ids";
 import type { Condition } from "@/types/condition";
 import {
   matchEecUnpowered,
@@ -41,7 +43,7 @@ const bothEnginesOutEffects: EffectDefinition[] = [
   {
     trigger: {
       allOf: SIDES.map(matchEngineFailure),
-      operatingIds: ["navigation.eicas"],
+      operatingIds: [EICAS],
     },
     text: "EICAS has no single line for a dual engine failure. ENG FAIL L and ENG FAIL R are cautions, so a long list can push them to the second page.",
     outcome: "limited",
@@ -157,9 +159,9 @@ const handlingEffects: EffectDefinition[] = [
       ...ONE_ENGINE_LOST,
       operatingIds: [
         NORMAL_MODE,
-        "high-lift.flap-hydraulic-motor",
-        "high-lift.flap-drive",
-        "high-lift.slat-drive",
+        FLAP_DRIVE.hydraulicMotor,
+        FLAP_DRIVE.id,
+        SLAT_DRIVE.id,
         STABILIZER,
       ],
       not: { atLeast: { minimumCount: 2, ids: HYDRAULIC_SYSTEM_IDS } },

@@ -1,3 +1,9 @@
+import { L2, R2 } from "@/systems/electrical/channels";
+import {
+  CENTER_FLIGHT_CONTROLS,
+  LEFT_SYSTEM,
+  RIGHT_SYSTEM,
+} from "@/systems/hydraulics/ids";
 import type { ComponentId } from "@/types/condition";
 import {
   type CabinetKey,
@@ -48,27 +54,27 @@ export interface StabilizerChannel {
 }
 
 const HYDRAULIC_L: PowerSource = {
-  id: "hydraulic.system.left",
+  id: LEFT_SYSTEM,
   letter: "L",
   name: "left hydraulics",
 };
 const HYDRAULIC_C: PowerSource = {
-  id: "hydraulic.center-flight-controls",
+  id: CENTER_FLIGHT_CONTROLS,
   letter: "C",
   name: "center hydraulics",
 };
 const HYDRAULIC_R: PowerSource = {
-  id: "hydraulic.system.right",
+  id: RIGHT_SYSTEM,
   letter: "R",
   name: "right hydraulics",
 };
 const BUS_L2: PowerSource = {
-  id: "electrical.ac-bus.l2",
+  id: L2.bus,
   letter: "E",
   name: "electrical bus L2",
 };
 const BUS_R2: PowerSource = {
-  id: "electrical.ac-bus.r2",
+  id: R2.bus,
   letter: "E",
   name: "electrical bus R2",
 };

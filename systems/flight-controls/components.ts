@@ -1,4 +1,10 @@
 import {
+  CAPTAIN_BUS,
+  FIRST_OFFICER_BUS,
+  HOT_BATTERY_BUS,
+} from "@/systems/electrical/ids";
+import { INERTIAL_DATA, VOTED_AIRSPEED } from "@/systems/navigation/ids";
+import {
   citeManual,
   citePreliminaryManual,
   TRAINING_MATERIAL,
@@ -12,6 +18,7 @@ import {
   type Side,
 } from "@/systems/shared/sides";
 import { requireAny } from "@/systems/shared/sources";
+import { POSITION_SENSORS } from "@/systems/slats-flaps/ids";
 import type { Condition } from "@/types/condition";
 import {
   ACE_IDS,
@@ -24,7 +31,6 @@ import {
   getBatteryId,
   getCabinetId,
   getPfcId,
-  HOT_BATTERY_BUS,
   NORMAL_MODE,
   PFC_DISCONNECT,
   PFC_IDS,
@@ -91,11 +97,7 @@ const centerCabinets: ComponentDefinition[] = [
     name: "Flight control cabinet C1",
     description:
       "Houses the center primary flight computer and actuator control electronics C1, and also powers the standby display and the left navigation receiver. Its own permanent magnet generator on the left engine feeds it first, then the captain’s instrument bus, then the hot battery bus.",
-    sources: [
-      "electrical.pmg.center",
-      "electrical.instrument-bus.captain",
-      HOT_BATTERY_BUS,
-    ],
+    sources: ["electrical.pmg.center", CAPTAIN_BUS, HOT_BATTERY_BUS],
   },
   {
     ...CABINET,
@@ -103,7 +105,7 @@ const centerCabinets: ComponentDefinition[] = [
     name: "Flight control cabinet C2",
     description:
       "Houses actuator control electronics C2, and also powers the right navigation receiver. It has no flight computer and no generator of its own: the first officer’s instrument bus feeds it, then the hot battery bus.",
-    sources: ["electrical.instrument-bus.first-officer", HOT_BATTERY_BUS],
+    sources: [FIRST_OFFICER_BUS, HOT_BATTERY_BUS],
   },
 ];
 
@@ -142,9 +144,9 @@ const modes: ComponentDefinition[] = [
     sources: [
       ANY_PFC,
       ANY_ACE,
-      "navigation.voted-airspeed",
-      "navigation.inertial-data",
-      "high-lift.position-sensors",
+      VOTED_AIRSPEED,
+      INERTIAL_DATA,
+      POSITION_SENSORS,
     ],
     inhibitCondition: PFCS_DISCONNECTED,
     sourceCitation: citeManual("9.20.7"),

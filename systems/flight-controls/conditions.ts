@@ -1,4 +1,7 @@
-import { CENTER_FLIGHT_CONTROLS } from "@/systems/hydraulics/ids";
+import {
+  CENTER_FLIGHT_CONTROLS,
+  CENTER_SYSTEM,
+} from "@/systems/hydraulics/ids";
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import { matchAnyLost } from "@/systems/shared/groupConditions";
 import type { Condition } from "@/types/condition";
@@ -38,7 +41,4 @@ export const RAT_PRESSURE_ONLY: Condition = {
   operatingIds: [CENTER_FLIGHT_CONTROLS],
 };
 
-export const AUTO_SPEEDBRAKE_LOST = matchAnyLost(
-  "hydraulic.system.center",
-  NORMAL_MODE
-);
+export const AUTO_SPEEDBRAKE_LOST = matchAnyLost(CENTER_SYSTEM, NORMAL_MODE);

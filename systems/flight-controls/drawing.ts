@@ -1,3 +1,10 @@
+import {
+  CAPTAIN_BUS,
+  FIRST_OFFICER_BUS,
+  HOT_BATTERY_BUS,
+} from "@/systems/electrical/ids";
+import { CENTER_RESERVOIR, RAT_PUMP } from "@/systems/hydraulics/ids";
+import { INERTIAL_DATA, VOTED_AIRSPEED } from "@/systems/navigation/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawLabel,
@@ -8,6 +15,7 @@ import {
 import { drawLostSupply } from "@/systems/shared/markers";
 import { CENTER, POSITIONS, SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
+import { POSITION_SENSORS } from "@/systems/slats-flaps/ids";
 import type { ComponentId } from "@/types/condition";
 import {
   BACKUP_WIRING,
@@ -18,7 +26,6 @@ import {
   getBatteryId,
   getCabinetId,
   getPfcId,
-  HOT_BATTERY_BUS,
   NORMAL_MODE,
   PFC_DISCONNECT,
   SECONDARY_MODE,
@@ -123,15 +130,10 @@ function drawSideCabinet(side: Side): ElementDefinition[] {
 const centerCabinets: ElementDefinition[] = [
   ...drawCabinet("c1", 123, getPfcId(CENTER)),
   ...drawNormalSupply("c1", "electrical.pmg.center", "PMG", 102),
-  ...drawFallbackSupply("c1", "electrical.instrument-bus.captain", "CAPT", 142),
+  ...drawFallbackSupply("c1", CAPTAIN_BUS, "CAPT", 142),
   ...drawFallbackSupply("c1", HOT_BATTERY_BUS, "HOT BATT", 142),
   ...drawCabinet("c2", 237),
-  ...drawNormalSupply(
-    "c2",
-    "electrical.instrument-bus.first-officer",
-    "F/O",
-    258
-  ),
+  ...drawNormalSupply("c2", FIRST_OFFICER_BUS, "F/O", 258),
   ...drawFallbackSupply("c2", HOT_BATTERY_BUS, "HOT BATT", 218),
 ];
 
@@ -145,11 +147,8 @@ const hydraulics: ElementDefinition[] = [
       { text: letter, width: 30, height: 30 }
     )
   ),
-  drawLine(
-    [createPair("hydraulic.reservoir.center", "hydraulic.rat-pump")],
-    "56,328 56,357"
-  ),
-  drawSymbol("marker", "hydraulic.rat-pump", [56, 357], {
+  drawLine([createPair(CENTER_RESERVOIR, RAT_PUMP)], "56,328 56,357"),
+  drawSymbol("marker", RAT_PUMP, [56, 357], {
     text: "RAT PUMP",
     width: 58,
   }),
@@ -184,9 +183,9 @@ const modeAnnunciation: ElementDefinition[] = [
   drawMode(SECONDARY_MODE, "SECONDARY"),
   drawMode(DIRECT_MODE, "DIRECT"),
   drawMode(BACKUP_WIRING, "BACKUP WIRING"),
-  ...drawModeInput("navigation.voted-airspeed", "SPD", MODE_X - 34),
-  ...drawModeInput("navigation.inertial-data", "IRS", MODE_X),
-  ...drawModeInput("high-lift.position-sensors", "FLAP", MODE_X + 34),
+  ...drawModeInput(VOTED_AIRSPEED, "SPD", MODE_X - 34),
+  ...drawModeInput(INERTIAL_DATA, "IRS", MODE_X),
+  ...drawModeInput(POSITION_SENSORS, "FLAP", MODE_X + 34),
 ];
 
 export const drawing: ElementDefinition[] = [

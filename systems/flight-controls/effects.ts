@@ -1,3 +1,4 @@
+import { CAPTAIN_BUS } from "@/systems/electrical/ids";
 import { ENGINE_IDS, HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import {
@@ -15,6 +16,7 @@ import {
   type Side,
 } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
+import { FLAP_DRIVE, SLAT_DRIVE } from "@/systems/slats-flaps/ids";
 import {
   ELECTRIC_SPOILER_IDS,
   PRIMARY_SURFACE_IDS,
@@ -96,11 +98,7 @@ const landingEffects: EffectDefinition[] = [
   {
     trigger: {
       anyOf: [{ operatingIds: [SECONDARY_MODE] }, { all: [STABILIZER] }],
-      operatingIds: [
-        "high-lift.flap-hydraulic-motor",
-        "high-lift.flap-drive",
-        "high-lift.slat-drive",
-      ],
+      operatingIds: [FLAP_DRIVE.hydraulicMotor, FLAP_DRIVE.id, SLAT_DRIVE.id],
       not: PRIMARY_SURFACES_LOST,
     },
     text: "Expect a flaps 20 landing, faster and longer than usual.",
@@ -180,7 +178,7 @@ const cabinetPowerEffects: EffectDefinition[] = [
       all: ["engine.left"],
       supplyPairs: [
         createPair("electrical.dc-bus.left", getCabinetId("left")),
-        createPair("electrical.instrument-bus.captain", getCabinetId("c1")),
+        createPair(CAPTAIN_BUS, getCabinetId("c1")),
       ],
     },
     text: "Cabinets L and C1 lost their PMGs with the left engine, and have changed to 28 Vdc power.",

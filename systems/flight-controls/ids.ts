@@ -68,4 +68,3 @@ export const STABILIZER_L2 = "flight-control.stabilizer-channel.l2";
 export const STABILIZER_R2 = "flight-control.stabilizer-channel.r2";
 export const STABILIZER_CHANNEL_IDS = [STABILIZER_L2, STABILIZER_R2];
 export const STABILIZER_CUTOUT = "flight-control.stabilizer-cutout";
-export const HOT_BATTERY_BUS = "electrical.hot-battery-bus";

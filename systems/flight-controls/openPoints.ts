@@ -1,3 +1,7 @@
+import { R2 } from "@/systems/electrical/channels";
+import { MAIN_AC } from "@/systems/electrical/ids";
+import { CENTER_FLIGHT_CONTROLS, RIGHT_SYSTEM } from "@/systems/hydraulics/ids";
+import { INERTIAL_DATA, VOTED_AIRSPEED } from "@/systems/navigation/ids";
 import { matchWithMainPower } from "@/systems/shared/conditions";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
 import {
@@ -37,7 +41,7 @@ export const openPoints: OpenPointDefinition[] = [
     kind: "not-specified",
     componentId: SECONDARY_MODE,
     condition: {
-      ...matchAnyLost("navigation.voted-airspeed", "navigation.inertial-data"),
+      ...matchAnyLost(VOTED_AIRSPEED, INERTIAL_DATA),
       operatingIds: [SECONDARY_MODE],
     },
     note: "How much air or inertial data is too little for normal mode. This card keeps it until all three pitots, all three static sources or all inertial data are lost.",
@@ -54,7 +58,7 @@ export const openPoints: OpenPointDefinition[] = [
   {
     kind: "not-confirmed",
     componentId: NORMAL_MODE,
-    condition: { all: ["electrical.main-ac"], operatingIds: [NORMAL_MODE] },
+    condition: { all: [MAIN_AC], operatingIds: [NORMAL_MODE] },
     note: "Which PFCs stay powered with every main bus dead. This card assumes normal mode, because the autopilot is listed as working on RAT power.",
   },
   {
@@ -74,7 +78,7 @@ export const openPoints: OpenPointDefinition[] = [
     componentId: BACKUP_WIRING,
     condition: {
       all: [getAceId("c2")],
-      operatingIds: ["electrical.ac-bus.r2"],
+      operatingIds: [R2.bus],
       notFailedIds: BACKUP_WIRED_SPOILER_IDS,
       notOperatingIds: [BACKUP_WIRING],
     },
@@ -114,7 +118,7 @@ export const openPoints: OpenPointDefinition[] = [
     kind: "not-confirmed",
     componentId: getSpoilerId(1),
     condition: matchWithMainPower(
-      matchAnyLost("hydraulic.center-flight-controls", "hydraulic.system.right")
+      matchAnyLost(CENTER_FLIGHT_CONTROLS, RIGHT_SYSTEM)
     ),
     note: "Which flight control lines follow a hydraulic loss. This card keeps SPOILER PAIRS beside the cautions. SPOILER DRAG and the pitch and roll authority cautions are possible too, but are not shown.",
   },

@@ -1,3 +1,4 @@
+import { RAT } from "@/systems/electrical/ids";
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { AlertDefinition } from "@/systems/shared/defineSystem";
 import { matchOnlyLost } from "@/systems/shared/groupConditions";
@@ -8,7 +9,6 @@ import {
   CENTER_SYSTEM,
   getSideIds,
   LEFT_SYSTEM,
-  RAT,
   RIGHT_SYSTEM,
 } from "./ids";
 

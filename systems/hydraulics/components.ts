@@ -1,3 +1,5 @@
+import { L1, R1 } from "@/systems/electrical/channels";
+import { RAT } from "@/systems/electrical/ids";
 import { citeManual, TRAINING_MATERIAL } from "@/systems/shared/citations";
 import { matchFireSwitchPulled } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
@@ -19,7 +21,6 @@ import {
   CENTER_SYSTEM,
   getSideIds,
   NOSE_GEAR_VALVE,
-  RAT,
   RAT_PUMP,
   RESERVE_STEERING_VALVE,
 } from "./ids";
@@ -115,7 +116,7 @@ const centerSystem: ComponentDefinition[] = [
     description:
       "One of the center system’s two electric pumps. They take turns to lead, C1 on odd dates, as here. After a center leak, C1 can still serve the steering on reserve fluid.",
     kind: "pump",
-    sources: [CENTER_RESERVOIR, "electrical.atru.l1"],
+    sources: [CENTER_RESERVOIR, L1.atru],
     statusLabels: PUMP_LABELS,
     sourceCitation: MANUAL,
   },
@@ -125,7 +126,7 @@ const centerSystem: ComponentDefinition[] = [
     description:
       "The center system’s second electric pump. It joins C1 for takeoff, for landing and while the flaps move, and takes over when pressure falls.",
     kind: "pump",
-    sources: [CENTER_RESERVOIR, "electrical.atru.r1"],
+    sources: [CENTER_RESERVOIR, R1.atru],
     activationCondition: { all: [C1_PUMP] },
     takeoverText: "Started on low pressure",
     statusLabels: PUMP_LABELS,

@@ -1,3 +1,7 @@
+import { L1, R1 } from "@/systems/electrical/channels";
+import { RAT } from "@/systems/electrical/ids";
+import { LEFT_FLAPERON, RUDDER } from "@/systems/flight-controls/ids";
+import { NORMAL_EXTENSION, STEERING } from "@/systems/landing-gear/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -9,6 +13,7 @@ import {
 import { createBounds, fitUnitPath } from "@/systems/shared/pathData";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
+import { FLAP_DRIVE, SLAT_DRIVE } from "@/systems/slats-flaps/ids";
 import type { ComponentId } from "@/types/condition";
 import type { Direction, Point } from "@/types/drawing";
 import {
@@ -20,7 +25,6 @@ import {
   CENTER_SYSTEM,
   getSideIds,
   NOSE_GEAR_VALVE,
-  RAT,
   RAT_PUMP,
   RESERVE_STEERING_VALVE,
 } from "./ids";
@@ -77,8 +81,8 @@ function drawSideSystem(side: Side): ElementDefinition[] {
   const reverser = `engine.reverser.${side.id}`;
   const toFlightControls = [
     createPair(system, `flight-control.elevator.${side.id}`),
-    createPair(system, "flight-control.flaperon.left"),
-    createPair(system, "flight-control.rudder"),
+    createPair(system, LEFT_FLAPERON),
+    createPair(system, RUDDER),
   ];
   const toReverser = createPair(system, reverser);
   return mirrorForSide(side, [
@@ -143,14 +147,12 @@ function drawIsolationValve(
   ];
 }
 
-const SLAT_MOTOR = "high-lift.slat-hydraulic-motor";
-const FLAP_MOTOR = "high-lift.flap-hydraulic-motor";
-const STEERING = "gear.steering";
-const GEAR = "gear.normal-extension";
+const SLAT_MOTOR = SLAT_DRIVE.hydraulicMotor;
+const FLAP_MOTOR = FLAP_DRIVE.hydraulicMotor;
 const TO_SLATS = createPair(CENTER_SYSTEM, SLAT_MOTOR);
 const TO_FLAPS = createPair(CENTER_SYSTEM, FLAP_MOTOR);
 const TO_STEERING = createPair(CENTER_SYSTEM, STEERING);
-const TO_GEAR = createPair(CENTER_SYSTEM, GEAR);
+const TO_GEAR = createPair(CENTER_SYSTEM, NORMAL_EXTENSION);
 const TO_FLIGHT_CONTROLS = createPair(CENTER_SYSTEM, CENTER_FLIGHT_CONTROLS);
 const THROUGH_NOSE_GEAR_VALVE = [TO_SLATS, TO_FLAPS, TO_STEERING];
 
@@ -170,7 +172,7 @@ const centerUsers: ElementDefinition[] = [
     componentId: NOSE_GEAR_VALVE,
   }),
   drawLine(THROUGH_NOSE_GEAR_VALVE, "172,146 172,116"),
-  drawUser(GEAR, "GEAR", [131, 146]),
+  drawUser(NORMAL_EXTENSION, "GEAR", [131, 146]),
   drawLine([TO_GEAR], "172,146 131,146"),
   drawLine([TO_GEAR, ...THROUGH_NOSE_GEAR_VALVE], "172,212 172,146", {
     junctions: [[172, 146]],
@@ -200,8 +202,8 @@ const centerSources: ElementDefinition[] = [
   drawLine([createPair(C2_PUMP, CENTER_SYSTEM)], "172,212 172,290", {
     junctions: [[172, 250]],
   }),
-  ...drawPump(C1_PUMP, "C1", 116, "electrical.atru.l1", "L1"),
-  ...drawPump(C2_PUMP, "C2", 172, "electrical.atru.r1", "R1"),
+  ...drawPump(C1_PUMP, "C1", 116, L1.atru, "L1"),
+  ...drawPump(C2_PUMP, "C2", 172, R1.atru, "R1"),
   drawLine([createPair(RAT_PUMP, CENTER_FLIGHT_CONTROLS)], "234,146 234,246", {
     junctions: [[234, 184]],
   }),

@@ -1,3 +1,4 @@
+import { RAT } from "@/systems/electrical/ids";
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import { matchOnlyLost } from "@/systems/shared/groupConditions";
@@ -18,7 +19,6 @@ import {
   CENTER_SYSTEM,
   getSideIds,
   NOSE_GEAR_VALVE,
-  RAT,
   RAT_PUMP,
 } from "./ids";
 

@@ -4,7 +4,6 @@ import type { ComponentId } from "@/types/condition";
 export const CENTER_RESERVOIR = "hydraulic.reservoir.center";
 export const C1_PUMP = "hydraulic.electric-pump.c1";
 export const C2_PUMP = "hydraulic.electric-pump.c2";
-export const RAT = "electrical.rat";
 export const RAT_PUMP = "hydraulic.rat-pump";
 export const LEFT_SYSTEM = "hydraulic.system.left";
 export const CENTER_SYSTEM = "hydraulic.system.center";

@@ -1,3 +1,5 @@
+import { AUTO_START } from "@/systems/apu/ids";
+import { MAIN_AC } from "@/systems/electrical/ids";
 import {
   BOTH_ENGINES_LOST,
   HYDRAULIC_SYSTEM_IDS,
@@ -81,7 +83,7 @@ export const openPoints: OpenPointDefinition[] = [
   {
     kind: "not-confirmed",
     componentId: C1_PUMP,
-    condition: { operatingIds: ["apu.auto-start", "electrical.main-ac"] },
+    condition: { operatingIds: [AUTO_START, MAIN_AC] },
     note: "When electric hydraulic pumps are shed for lack of generators. This card keeps each one running while it has power.",
   },
 ];

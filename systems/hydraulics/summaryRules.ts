@@ -1,3 +1,4 @@
+import { ALTERNATE_PUMP } from "@/systems/landing-gear/ids";
 import { ENGINE_IDS, HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import { matchOnlyLost } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
@@ -7,6 +8,7 @@ import {
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
+import { FLAP_DRIVE, SLAT_DRIVE } from "@/systems/slats-flaps/ids";
 import type { SummaryRule } from "@/types/content";
 import {
   C1_PUMP,
@@ -127,8 +129,8 @@ const centerRules: SummaryRule[] = [
   {
     condition: {
       allOf: [matchOnlyLost(HYDRAULIC_SYSTEM_IDS, CENTER_SYSTEM)],
-      operatingIds: ["high-lift.flap-drive", "high-lift.slat-drive"],
-      none: ["gear.alternate-pump"],
+      operatingIds: [FLAP_DRIVE.id, SLAT_DRIVE.id],
+      none: [ALTERNATE_PUMP],
     },
     sentence:
       "Center hydraulics are lost: electric flaps and alternate gear extension remain.",

@@ -1,3 +1,5 @@
+import { BACKUP_BUS, MAIN_AC } from "@/systems/electrical/ids";
+import { VOTED_AIRSPEED } from "@/systems/navigation/ids";
 import { citeManual, TRAINING_MATERIAL } from "@/systems/shared/citations";
 import { matchFireSwitchPulled } from "@/systems/shared/conditions";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
@@ -10,14 +12,11 @@ import {
 } from "@/systems/shared/sides";
 import { requireAny, requireFirst } from "@/systems/shared/sources";
 import {
-  BACKUP_BUS,
   DETECTOR_IDS,
   getPitotHeatId,
   getSideIds,
   ICE_DETECTION,
-  MAIN_AC,
   TAT_HEAT,
-  VOTED_AIRSPEED,
   WING_AUTO_CONTROL,
   WING_CONTROLLER,
 } from "./ids";

@@ -1,5 +1,6 @@
+import { MAIN_AC } from "@/systems/electrical/ids";
 import type { Condition } from "@/types/condition";
-import { MAIN_AC, WING_CONTROLLER, WING_MAT_IDS } from "./ids";
+import { WING_CONTROLLER, WING_MAT_IDS } from "./ids";
 
 /** Wing anti-ice is intact, but bus L2 or R2 is dead and the APU does not replace it. */
 export const WING_HEAT_UNPOWERED: Condition = {

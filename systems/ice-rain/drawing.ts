@@ -1,3 +1,4 @@
+import { VOTED_AIRSPEED } from "@/systems/navigation/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -21,7 +22,6 @@ import type { Point } from "@/types/drawing";
 import {
   getSideIds,
   ICE_DETECTION,
-  VOTED_AIRSPEED,
   WING_AUTO_CONTROL,
   WING_CONTROLLER,
 } from "./ids";

@@ -1,3 +1,9 @@
+import { MAIN_AC } from "@/systems/electrical/ids";
+import {
+  BACKUP_AIRSPEED,
+  getPitotId,
+  VOTED_AIRSPEED,
+} from "@/systems/navigation/ids";
 import {
   BOTH_ENGINES_LOST,
   HYDRAULIC_SYSTEM_IDS,
@@ -18,6 +24,7 @@ import {
   SIDES,
   type Side,
 } from "@/systems/shared/sides";
+import { FLAP_DRIVE } from "@/systems/slats-flaps/ids";
 import { WING_HEAT_UNPOWERED } from "./conditions";
 import {
   DETECTOR_IDS,
@@ -25,11 +32,9 @@ import {
   getPitotHeatId,
   getSideIds,
   ICE_DETECTION,
-  MAIN_AC,
   PACK_INLET_IDS,
   PITOT_HEAT_IDS,
   TAT_HEAT,
-  VOTED_AIRSPEED,
   WING_AUTO_CONTROL,
   WING_BUS_IDS,
   WING_MAT_IDS,
@@ -139,7 +144,7 @@ const wingEffects: EffectDefinition[] = [
 function definePitotEffects(position: Position): EffectDefinition[] {
   const pitotHeat = getPitotHeatId(position);
   const otherProbeIds = POSITIONS.filter((other) => other !== position).map(
-    ({ id }) => `navigation.pitot.${id}`
+    getPitotId
   );
   const standbyRisk =
     position === CENTER ? ", which would affect standby airspeed" : "";
@@ -169,8 +174,8 @@ const probeEffects: EffectDefinition[] = [
   {
     trigger: {
       all: PITOT_HEAT_IDS,
-      none: ["navigation.backup-airspeed"],
-      operatingIds: ["high-lift.flap-drive"],
+      none: [BACKUP_AIRSPEED],
+      operatingIds: [FLAP_DRIVE.id],
     },
     text: "With the pitots iced, AOA SPD from the heated vanes would stand in for airspeed, for a flaps 20 landing.",
     outcome: "kept",

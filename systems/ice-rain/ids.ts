@@ -10,9 +10,6 @@ export const ICE_DETECTION = "ice.detection";
 export const WING_AUTO_CONTROL = "ice.wing-auto-control";
 export const WING_CONTROLLER = "ice.wing-controller";
 export const TAT_HEAT = "ice.tat-heat";
-export const MAIN_AC = "electrical.main-ac";
-export const BACKUP_BUS = "electrical.backup-bus";
-export const VOTED_AIRSPEED = "navigation.voted-airspeed";
 
 type SideIds = Record<
   | "engine"

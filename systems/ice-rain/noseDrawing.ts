@@ -1,3 +1,4 @@
+import { BACKUP_BUS, MAIN_AC } from "@/systems/electrical/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -18,13 +19,7 @@ import { createPair } from "@/systems/shared/sources";
 import { SYMBOLS } from "@/systems/shared/symbols";
 import type { ComponentId } from "@/types/condition";
 import type { Point } from "@/types/drawing";
-import {
-  BACKUP_BUS,
-  getPitotHeatId,
-  getSideIds,
-  MAIN_AC,
-  TAT_HEAT,
-} from "./ids";
+import { getPitotHeatId, getSideIds, TAT_HEAT } from "./ids";
 
 /** The probe symbol as a surface, so that mirroring turns its mast toward the fuselage. */
 function drawProbe(id: ComponentId, center: Point): ElementDefinition {

@@ -1,3 +1,5 @@
+import { MAIN_AC } from "@/systems/electrical/ids";
+import { VOTED_AIRSPEED } from "@/systems/navigation/ids";
 import {
   ENGINE_GENERATOR_IDS,
   ENGINE_IDS,
@@ -10,10 +12,8 @@ import {
   getPitotHeatId,
   getSideIds,
   ICE_DETECTION,
-  MAIN_AC,
   PACK_INLET_IDS,
   PITOT_HEAT_IDS,
-  VOTED_AIRSPEED,
   WING_BUS_IDS,
   WING_CONTROLLER,
   WING_MAT_IDS,

@@ -1,4 +1,6 @@
+import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
 import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
+import { INERTIAL_DATA } from "@/systems/navigation/ids";
 import { citeManual, TRAINING_MATERIAL } from "@/systems/shared/citations";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
 import { SIDES, type Side } from "@/systems/shared/sides";
@@ -12,8 +14,6 @@ import {
   type BrakeChannel,
   getBrakeId,
   getSideIds,
-  HOT_BATTERY_BUS,
-  INERTIAL_DATA,
   listSideChannels,
   PARKING_BRAKE,
   TIRE_PRESSURE_LOSS,

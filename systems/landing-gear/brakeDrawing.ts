@@ -1,3 +1,5 @@
+import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
+import { INERTIAL_DATA } from "@/systems/navigation/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawLabel,
@@ -15,8 +17,6 @@ import {
   type BrakeChannel,
   getBrakeId,
   getSideIds,
-  HOT_BATTERY_BUS,
-  INERTIAL_DATA,
   listSideChannels,
   TIRE_PRESSURE_LOSS,
 } from "./ids";

@@ -1,3 +1,10 @@
+import {
+  HOT_BATTERY_BUS,
+  MAIN_AC,
+  MAIN_BATTERY,
+} from "@/systems/electrical/ids";
+import { CENTER_SYSTEM } from "@/systems/hydraulics/ids";
+import { INERTIAL_DATA } from "@/systems/navigation/ids";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import {
   matchAnyOperating,
@@ -15,13 +22,8 @@ import {
   BRAKE_IDS,
   BRAKE_OVERHEAT,
   type BrakeChannel,
-  CENTER_SYSTEM,
   getBrakeId,
-  HOT_BATTERY_BUS,
-  INERTIAL_DATA,
   listSideBrakeIds,
-  MAIN_AC,
-  MAIN_BATTERY,
   TIRE_PRESSURE_LOSS,
 } from "./ids";
 

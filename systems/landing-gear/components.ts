@@ -1,3 +1,5 @@
+import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
+import { CENTER_SYSTEM, NOSE_GEAR_VALVE } from "@/systems/hydraulics/ids";
 import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
 import { citeManual, TRAINING_MATERIAL } from "@/systems/shared/citations";
 import type { ComponentDefinition } from "@/systems/shared/defineSystem";
@@ -14,13 +16,10 @@ import {
   ALTERNATE_SWITCH,
   BRACES,
   type Brace,
-  CENTER_SYSTEM,
   DOORS,
   getSideIds,
-  HOT_BATTERY_BUS,
   LEVER_DOWN,
   NORMAL_EXTENSION,
-  NOSE_GEAR_VALVE,
   NOSE_LEG,
   RETRACTION,
   STEERING,

@@ -1,3 +1,9 @@
+import { L1 } from "@/systems/electrical/channels";
+import {
+  C1_PUMP,
+  CENTER_RESERVOIR,
+  NOSE_GEAR_VALVE,
+} from "@/systems/hydraulics/ids";
 import {
   matchAnyFailed,
   matchAnyOperating,
@@ -14,7 +20,6 @@ import {
   LEVER_DOWN,
   listSideBrakeIds,
   MAIN_LEG_IDS,
-  NOSE_GEAR_VALVE,
   STEERING,
 } from "./ids";
 
@@ -93,7 +98,7 @@ export const DIFFERENTIAL_BRAKING_AVAILABLE: Condition = {
 
 /** The center system has lost its fluid, and pump C1 could supply the steering from the reserve. */
 export const RESERVE_STEERING_POSSIBLE: Condition = {
-  failedIds: ["hydraulic.reservoir.center"],
-  notFailedIds: [STEERING, NOSE_GEAR_VALVE, "hydraulic.electric-pump.c1"],
-  operatingIds: ["electrical.atru.l1"],
+  failedIds: [CENTER_RESERVOIR],
+  notFailedIds: [STEERING, NOSE_GEAR_VALVE, C1_PUMP],
+  operatingIds: [L1.atru],
 };

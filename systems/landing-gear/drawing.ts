@@ -1,3 +1,5 @@
+import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
+import { CENTER_SYSTEM, NOSE_GEAR_VALVE } from "@/systems/hydraulics/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -14,12 +16,9 @@ import { annunciatorDrawing } from "./annunciatorDrawing";
 import { brakeDrawing } from "./brakeDrawing";
 import {
   ALTERNATE_PUMP,
-  CENTER_SYSTEM,
   getSideIds,
-  HOT_BATTERY_BUS,
   MAIN_LEG_IDS,
   NORMAL_EXTENSION,
-  NOSE_GEAR_VALVE,
   NOSE_LEG,
   RETRACTION,
   STEERING,

@@ -1,4 +1,7 @@
+import { WHEEL_WELL_FIRE } from "@/systems/fire-protection/ids";
+import { RUDDER } from "@/systems/flight-controls/ids";
 import { BOTH_CCRS_LOST } from "@/systems/navigation/conditions";
+import { EICAS } from "@/systems/navigation/ids";
 import { BOTH_ENGINES_LOST, ENGINE_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import { matchAnyLost } from "@/systems/shared/groupConditions";
@@ -28,7 +31,6 @@ import {
   NORMAL_EXTENSION,
   NOSE_LEG,
   RETRACTION,
-  RUDDER,
   STEERING,
   TILLER_IDS,
 } from "./ids";
@@ -65,7 +67,7 @@ const blockedLegEffects: EffectDefinition[] = [
     outcome: "limited",
   },
   {
-    trigger: { not: ALL_LEGS_EXTENDABLE, operatingIds: ["navigation.eicas"] },
+    trigger: { not: ALL_LEGS_EXTENDABLE, operatingIds: [EICAS] },
     text: "Expect the CONFIG GEAR warning on approach: it sounds with landing flaps, or at idle thrust below 800 ft.",
     outcome: "limited",
   },
@@ -228,7 +230,7 @@ const GEAR_FUNCTION_IDS = [
 const keptEffects: EffectDefinition[] = [
   {
     trigger: {
-      failedIds: ["fire.wheel-well-fire"],
+      failedIds: [WHEEL_WELL_FIRE],
       allOf: MAIN_LEG_IDS.map(matchLegDown),
     },
     text: "The main wheels are out of their wells and in the airstream, which is all that can fight a fire there.",

@@ -1,3 +1,4 @@
+import { TRU_C1, TRU_C2 } from "@/systems/electrical/ids";
 import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 
@@ -20,13 +21,6 @@ export const BRAKE_OVERHEAT = "gear.brake-overheat";
 export const TIRE_PRESSURE_LOSS = "gear.tire-pressure-loss";
 
 // Components of other systems.
-export const CENTER_SYSTEM = "hydraulic.system.center";
-export const NOSE_GEAR_VALVE = "hydraulic.isolation-valve.nose-gear";
-export const HOT_BATTERY_BUS = "electrical.hot-battery-bus";
-export const MAIN_AC = "electrical.main-ac";
-export const MAIN_BATTERY = "electrical.battery.main";
-export const INERTIAL_DATA = "navigation.inertial-data";
-export const RUDDER = "flight-control.rudder";
 
 type SideIds = Record<
   "leg" | "dragBrace" | "sideBrace" | "tiller" | "brakeControlUnit",
@@ -92,9 +86,9 @@ function createBrakeChannel(
 
 /** From left to right. */
 export const BRAKE_CHANNELS: readonly BrakeChannel[] = [
-  createBrakeChannel(LEFT, "outboard", "electrical.tru.c2", [1, 5]),
+  createBrakeChannel(LEFT, "outboard", TRU_C2, [1, 5]),
   createBrakeChannel(LEFT, "inboard", "electrical.tru.left", [2, 6]),
-  createBrakeChannel(RIGHT, "inboard", "electrical.tru.c1", [3, 7]),
+  createBrakeChannel(RIGHT, "inboard", TRU_C1, [3, 7]),
   createBrakeChannel(RIGHT, "outboard", "electrical.tru.right", [4, 8]),
 ];
 

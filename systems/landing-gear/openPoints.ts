@@ -1,3 +1,5 @@
+import { MAIN_AC, MAIN_BATTERY } from "@/systems/electrical/ids";
+import { EICAS, IRU_IDS } from "@/systems/navigation/ids";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
 import { matchAnyFailed, matchAnyLost } from "@/systems/shared/groupConditions";
 import { formatList } from "@/systems/shared/text";
@@ -9,8 +11,6 @@ import {
   BRAKE_CONTROLLER_IDS,
   BRAKE_IDS,
   type BrakeChannel,
-  MAIN_AC,
-  MAIN_BATTERY,
   NORMAL_EXTENSION,
   STEERING,
   TILLER_IDS,
@@ -65,7 +65,7 @@ export const openPoints: OpenPointDefinition[] = [
     kind: "not-confirmed",
     componentId: AUTOBRAKE,
     condition: {
-      all: ["navigation.iru.left", "navigation.iru.right"],
+      all: IRU_IDS,
       operatingIds: [AUTOBRAKE],
     },
     note: "Whether the AHRUs alone keep the autobrake once both IRUs are lost. This card assumes they do.",
@@ -73,7 +73,7 @@ export const openPoints: OpenPointDefinition[] = [
   {
     kind: "not-confirmed",
     componentId: AUTOBRAKE,
-    condition: { all: [AUTOBRAKE], operatingIds: ["navigation.eicas"] },
+    condition: { all: [AUTOBRAKE], operatingIds: [EICAS] },
     note: "Whether AUTOBRAKE shows with the selector OFF. This card treats the autobrake as armed for landing.",
   },
   {
@@ -84,7 +84,7 @@ export const openPoints: OpenPointDefinition[] = [
         matchAnyFailed(NORMAL_EXTENSION, STEERING, ...TILLER_IDS),
         { atLeast: { minimumCount: 2, ids: BRAKE_IDS } },
       ],
-      operatingIds: ["navigation.eicas"],
+      operatingIds: [EICAS],
     },
     note: "The levels of four messages. This card shows TILLER as a caution, and GEAR CONTROL, NOSE WHEEL STEERING and BRAKES as advisories, with no line hiding another.",
   },

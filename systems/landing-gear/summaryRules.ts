@@ -1,3 +1,4 @@
+import { RUDDER } from "@/systems/flight-controls/ids";
 import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
@@ -21,7 +22,6 @@ import {
   LEVER_DOWN,
   NORMAL_EXTENSION,
   NOSE_LEG,
-  RUDDER,
   STEERING,
   TILLER_IDS,
 } from "./ids";

@@ -1,3 +1,5 @@
+import { CAPTAIN_BUS } from "@/systems/electrical/ids";
+import { getCabinetId } from "@/systems/flight-controls/ids";
 import {
   citeManual,
   citePreliminaryManual,
@@ -10,7 +12,6 @@ import { LEFT, RIGHT, SIDES, type Side } from "@/systems/shared/sides";
 import { requireAny } from "@/systems/shared/sources";
 import {
   ALTERNATE_NAVIGATION,
-  CAPTAIN_BUS,
   CAPTAIN_DISPLAYS,
   CCR_IDS,
   DC_BUS_IDS,
@@ -56,7 +57,7 @@ function defineRadios(side: Side): ComponentDefinition[] {
       name: `${side.title} navigation receiver`,
       description: `An integrated navigation receiver (INR) holds one side’s satellite, approach and radio beacon receivers in a single box, so they are lost together. Flight control cabinet ${cabinetKey.toUpperCase()} powers it.`,
       kind: "computer",
-      sources: [`flight-control.cabinet.${cabinetKey}`],
+      sources: [getCabinetId(cabinetKey)],
       sourceCitation: TRAINING_MATERIAL,
     },
     {

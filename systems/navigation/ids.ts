@@ -1,3 +1,4 @@
+import { CAPTAIN_BUS, FIRST_OFFICER_BUS } from "@/systems/electrical/ids";
 import {
   POSITIONS,
   type Position,
@@ -22,9 +23,6 @@ type SideIds = Record<
   | "ac115Bus",
   ComponentId
 >;
-
-export const CAPTAIN_BUS = "electrical.instrument-bus.captain";
-const FIRST_OFFICER_BUS = "electrical.instrument-bus.first-officer";
 
 export function getSideIds({ id }: Side): SideIds {
   return {

@@ -1,3 +1,5 @@
+import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
+import { getCabinetId } from "@/systems/flight-controls/ids";
 import {
   citeManual,
   citePreliminaryManual,
@@ -32,7 +34,6 @@ import {
 } from "./ids";
 
 const AIR_DATA_CITATION = citeManual("11.20.3");
-const HOT_BATTERY_BUS = "electrical.hot-battery-bus";
 
 const INERTIAL_UNIT = {
   kind: "computer",
@@ -167,7 +168,7 @@ export const sensorComponents: ComponentDefinition[] = [
     name: "Standby display",
     description:
       "The integrated standby flight display (ISFD) works apart from the main displays. It has its own attitude sensors, reads the center pitot and static systems, and takes approach guidance from the left receiver.",
-    sources: ["flight-control.cabinet.c1"],
+    sources: [getCabinetId("c1")],
     degradationCondition: matchAnyLost(getPitotId(CENTER), getStaticId(CENTER)),
     statusLabels: { degraded: "Air data unreliable" },
     sourceCitation: AIR_DATA_CITATION,

@@ -1,3 +1,4 @@
+import { getCabinetId } from "@/systems/flight-controls/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -232,7 +233,7 @@ function drawReceiver(side: Side): ElementDefinition[] {
     }),
     drawLabel(`${side.letter} INR`, [x, 373], { componentId: inr }),
     drawLostSupply(
-      `flight-control.cabinet.${cabinetKey}`,
+      getCabinetId(cabinetKey),
       cabinetKey.toUpperCase(),
       [x + 28, 373],
       20

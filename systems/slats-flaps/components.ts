@@ -1,3 +1,5 @@
+import { NORMAL_MODE } from "@/systems/flight-controls/ids";
+import { CENTER_SYSTEM, NOSE_GEAR_VALVE } from "@/systems/hydraulics/ids";
 import {
   citeManual,
   citePreliminaryManual,
@@ -12,7 +14,6 @@ import {
   ALTERNATE_SWITCH,
   ASYMMETRY_PROTECTION,
   AUTOGAP,
-  CENTER_SYSTEM,
   CRUISE_FLAPS,
   DRIVES,
   type Drive,
@@ -25,7 +26,6 @@ import {
   LEVER,
   LEVER_CONTROL,
   LEVER_EXTENDED,
-  NOSE_GEAR_VALVE,
   POSITION_SENSORS,
   PREGAP,
   SLAT_DRIVE,
@@ -289,7 +289,7 @@ const automaticFunctions: ComponentDefinition[] = [
     description:
       "Moves the trailing edge slightly in cruise to cut drag, with no crew input. It needs the flap electric motor and the flight controls in normal mode.",
     sources: [
-      "flight-control.mode.normal",
+      NORMAL_MODE,
       FLAP_DRIVE.id,
       FLAP_DRIVE.electricMotorBus,
       FLAP_DRIVE.electricMotorAce,

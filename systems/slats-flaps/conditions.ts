@@ -1,9 +1,9 @@
+import { CENTER_SYSTEM, NOSE_GEAR_VALVE } from "@/systems/hydraulics/ids";
 import { matchAnyFailed } from "@/systems/shared/groupConditions";
 import type { Condition } from "@/types/condition";
 import {
   ALTERNATE_CONTROL,
   ALTERNATE_SWITCH,
-  CENTER_SYSTEM,
   DRIVES,
   type Drive,
   ELECTRONICS,
@@ -11,7 +11,6 @@ import {
   LEVER,
   LEVER_CONTROL,
   LEVER_EXTENDED,
-  NOSE_GEAR_VALVE,
 } from "./ids";
 
 /** A failed hydraulic motor is detected at once, a lost supply only when the flaps are selected. */

@@ -1,3 +1,5 @@
+import { getAceId } from "@/systems/flight-controls/ids";
+import { CENTER_SYSTEM, NOSE_GEAR_VALVE } from "@/systems/hydraulics/ids";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -24,7 +26,6 @@ import {
   ALTERNATE_SWITCH,
   ASYMMETRY_PROTECTION,
   AUTOGAP,
-  CENTER_SYSTEM,
   CRUISE_FLAPS,
   type Drive,
   ELECTRONICS,
@@ -33,7 +34,6 @@ import {
   LEVER,
   LEVER_CONTROL,
   LEVER_EXTENDED,
-  NOSE_GEAR_VALVE,
   POSITION_SENSORS,
   PREGAP,
   SLAT_DRIVE,
@@ -49,10 +49,10 @@ const GEAR_TOOTH_RADII = [20.5, 23.5, 23.5, 20.5];
 const DETENTS = ["UP", "1", "5", "10", "15", "17", "18", "20", "25", "30"];
 
 const ACE_MARKERS = [
-  { id: "flight-control.ace.left", text: "ACE L", center: [158, 377] },
-  { id: "flight-control.ace.right", text: "ACE R", center: [202, 377] },
-  { id: "flight-control.ace.c1", text: "ACE C1", center: [158, 396] },
-  { id: "flight-control.ace.c2", text: "ACE C2", center: [202, 396] },
+  { id: getAceId("left"), text: "ACE L", center: [158, 377] },
+  { id: getAceId("right"), text: "ACE R", center: [202, 377] },
+  { id: getAceId("c1"), text: "ACE C1", center: [158, 396] },
+  { id: getAceId("c2"), text: "ACE C2", center: [202, 396] },
 ] as const;
 
 function drawBackplate(bounds: Bounds): ElementDefinition {

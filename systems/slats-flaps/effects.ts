@@ -1,3 +1,10 @@
+import { MAIN_AC } from "@/systems/electrical/ids";
+import {
+  C1_PUMP,
+  C2_PUMP,
+  LEFT_SYSTEM,
+  RIGHT_SYSTEM,
+} from "@/systems/hydraulics/ids";
 import { ENGINE_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
 import {
@@ -27,7 +34,6 @@ import {
   getOtherDrive,
   LEVER_CONTROL,
   LEVER_EXTENDED,
-  MAIN_AC,
   POSITION_SENSORS,
   SLAT_DRIVE,
 } from "./ids";
@@ -235,12 +241,7 @@ const primaryModeEffects: EffectDefinition[] = [
       operatingIds: ENGINE_IDS,
       allOf: [
         PRIMARY_MODE_WITH_BACKUPS,
-        matchAnyLost(
-          "hydraulic.system.left",
-          "hydraulic.system.right",
-          "hydraulic.electric-pump.c1",
-          "hydraulic.electric-pump.c2"
-        ),
+        matchAnyLost(LEFT_SYSTEM, RIGHT_SYSTEM, C1_PUMP, C2_PUMP),
       ],
     },
     text: "Slats and flaps stay in primary mode. They use only the center hydraulic system, and one of its pumps is enough.",

@@ -1,3 +1,5 @@
+import { L1, R1 } from "@/systems/electrical/channels";
+import { getAceId } from "@/systems/flight-controls/ids";
 import type { Side } from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 
@@ -13,15 +15,9 @@ export const PREGAP = "high-lift.pregap";
 export const FLAP_LOAD_RELIEF = "high-lift.flap-load-relief";
 export const ASYMMETRY_PROTECTION = "high-lift.asymmetry-protection";
 export const CRUISE_FLAPS = "high-lift.cruise-flaps";
-export const CENTER_SYSTEM = "hydraulic.system.center";
-export const MAIN_AC = "electrical.main-ac";
-export const NOSE_GEAR_VALVE = "hydraulic.isolation-valve.nose-gear";
 
 /** Either one commands both hydraulic motors. */
-export const HYDRAULIC_MOTOR_ACE_IDS = [
-  "flight-control.ace.c1",
-  "flight-control.ace.right",
-];
+export const HYDRAULIC_MOTOR_ACE_IDS = [getAceId("c1"), getAceId("right")];
 
 /** The slat or flap drive with its two motors. */
 export interface Drive {
@@ -41,8 +37,8 @@ export const SLAT_DRIVE: Drive = {
   title: "Slat",
   hydraulicMotor: "high-lift.slat-hydraulic-motor",
   electricMotor: "high-lift.slat-electric-motor",
-  electricMotorAce: "flight-control.ace.left",
-  electricMotorBus: "electrical.ac-bus.l1",
+  electricMotorAce: getAceId("left"),
+  electricMotorBus: L1.bus,
   electricMotorBusName: "L1",
 };
 
@@ -52,8 +48,8 @@ export const FLAP_DRIVE: Drive = {
   title: "Flap",
   hydraulicMotor: "high-lift.flap-hydraulic-motor",
   electricMotor: "high-lift.flap-electric-motor",
-  electricMotorAce: "flight-control.ace.c2",
-  electricMotorBus: "electrical.ac-bus.r1",
+  electricMotorAce: getAceId("c2"),
+  electricMotorBus: R1.bus,
   electricMotorBusName: "R1",
 };
 

@@ -1,3 +1,6 @@
+import { MAIN_AC } from "@/systems/electrical/ids";
+import { NORMAL_MODE } from "@/systems/flight-controls/ids";
+import { CENTER_SYSTEM } from "@/systems/hydraulics/ids";
 import type { OpenPointDefinition } from "@/systems/shared/defineSystem";
 import {
   matchPrimaryFailureDetected,
@@ -6,7 +9,6 @@ import {
 } from "./conditions";
 import {
   AUTOGAP,
-  CENTER_SYSTEM,
   CRUISE_FLAPS,
   DRIVE_IDS,
   DRIVES,
@@ -14,7 +16,6 @@ import {
   FLAP_DRIVE,
   FLAP_LOAD_RELIEF,
   LEVER_EXTENDED,
-  MAIN_AC,
   POSITION_SENSORS,
   SLAT_DRIVE,
 } from "./ids";
@@ -65,7 +66,7 @@ export const openPoints: OpenPointDefinition[] = [
   {
     kind: "not-confirmed",
     componentId: FLAP_DRIVE.id,
-    condition: { all: ["flight-control.mode.normal"], operatingIds: DRIVE_IDS },
+    condition: { all: [NORMAL_MODE], operatingIds: DRIVE_IDS },
     note: "Which mode the slats and flaps use without position data, or with the flight controls out of normal mode. This card drops only cruise flaps.",
   },
   {

@@ -1,3 +1,5 @@
+import { SECONDARY_MODE } from "@/systems/flight-controls/ids";
+import { CENTER_SYSTEM } from "@/systems/hydraulics/ids";
 import { matchAnyLost } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import type { SummaryRule } from "@/types/content";
@@ -14,7 +16,6 @@ import {
   matchSecondaryMode,
 } from "./conditions";
 import {
-  CENTER_SYSTEM,
   CRUISE_FLAPS,
   DRIVES,
   type Drive,
@@ -134,7 +135,7 @@ const controlRules: SummaryRule[] = [
   {
     condition: {
       failedIds: [POSITION_SENSORS],
-      operatingIds: ["flight-control.mode.secondary"],
+      operatingIds: [SECONDARY_MODE],
     },
     sentence:
       "With no flap or slat position data, the flight controls drop to secondary mode.",
