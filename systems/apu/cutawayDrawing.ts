@@ -22,6 +22,7 @@ const AXIS_Y = 200;
 const GEAR_TOOTH_COUNT = 12;
 const GEAR_TOOTH_RADII = [11, 11, 8.8, 8.8];
 
+// Half sections, with each point written as radius,axial position.
 const CASING_OUTLINE =
   "26,94 30,98 30,126 40,140 42,146 42,196 39,204 29,214 29,240 19,256";
 const INLET_SCREEN =

@@ -45,7 +45,7 @@ import {
   START_SYSTEM,
 } from "./ids";
 
-// Control lies above the tail cone. Start power, fuel and extinguishing rise to it in three columns.
+// The controls are above the tail cone. Start power, fuel and extinguishing are three columns below it.
 const UPPER_ROW_Y = 328;
 const MIDDLE_ROW_Y = 378;
 const LOWER_ROW_Y = 428;

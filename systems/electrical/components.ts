@@ -64,14 +64,14 @@ function defineDriveFault({ name, driveFault }: Channel): ComponentDefinition {
 }
 
 function defineApuGenerator(side: Side): ComponentDefinition {
-  const duty =
+  const roleDescription =
     side === LEFT
       ? "It is the first backup for buses L2 and R1."
       : "It is the first backup for buses L1 and R2, and the only one that can start the APU on its battery.";
   return {
     id: getSideIds(side).apuGenerator,
     name: `${side.title} APU generator`,
-    description: `One of two 225 kVA generators on the APU. ${duty}`,
+    description: `One of two 225 kVA generators on the APU. ${roleDescription}`,
     kind: "generator",
     sources: [APU],
     statusLabels: GENERATOR_LABELS,

@@ -13,6 +13,7 @@ import {
   TRU_C2,
 } from "./ids";
 
+/** The main battery discharges while neither center TRU operates. */
 export const BATTERY_DISCHARGING: Condition = {
   all: [TRU_C1, TRU_C2],
   operatingIds: [MAIN_BATTERY],

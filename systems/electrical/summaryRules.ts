@@ -92,7 +92,7 @@ const standbyPowerRules: SummaryRule[] = [
   },
 ];
 
-/** Every pair of main buses, with its gravest loss. */
+/** Every pair of main buses, with its most severe loss. */
 const BUS_PAIRS = [
   {
     channels: [L1, R1],

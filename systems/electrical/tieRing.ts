@@ -19,8 +19,8 @@ function countStepsForward(startId: ComponentId, endId: ComponentId): number {
   );
 }
 
-/** Whether the shorter way between two generators includes the tie that follows `tieStartId`. */
-function crossesTie(
+/** Whether the shorter route between two generators includes the tie that follows `tieStartId`. */
+function isTieOnRoute(
   firstId: ComponentId,
   secondId: ComponentId,
   tieStartId: ComponentId
@@ -39,7 +39,7 @@ function crossesTie(
 export function listTiePairs(tieStartId: ComponentId): SupplyPair[] {
   return CHANNELS.flatMap(({ name, generator, bus }) =>
     BUS_SOURCE_IDS[name]
-      .filter((sourceId) => crossesTie(sourceId, generator, tieStartId))
+      .filter((sourceId) => isTieOnRoute(sourceId, generator, tieStartId))
       .map((sourceId) => createPair(sourceId, bus))
   );
 }

@@ -51,7 +51,7 @@ function defineEec(side: Side): ComponentDefinition {
     failable: false,
     sources: [
       requireAny(eecChannelA, eecChannelB),
-      // The engine drives both power sources, so the last two entries cut those cycles.
+      // The engine drives both power sources, so the last two entries break those dependency cycles.
       requireFirst(
         pma,
         ac115Bus,

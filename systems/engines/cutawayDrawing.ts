@@ -18,6 +18,7 @@ import { getSideIds } from "./ids";
 
 const AXIS_X = 82;
 
+// Half sections, with each point written as radius,axial position.
 const NACELLE_OUTLINE =
   "15,4 35,4.6 52,5.8 65,8 68,60 60,130 52.5,122 45,131 37.5,123 29,132 22.5,124";
 const CORE_OUTLINE =

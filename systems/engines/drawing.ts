@@ -22,7 +22,7 @@ import { drawSwitch } from "@/systems/shared/switches";
 import { drawCutaway } from "./cutawayDrawing";
 import { getIgniterBusId, getSideIds } from "./ids";
 
-// Under each engine, oil rises outboard and fuel inboard from the pumps on the gearbox.
+// Under each engine, the oil column is outboard and the fuel column inboard, with flow running upward from the gearbox.
 // As on the EICAS engine display, the two fuel columns share the captions between them.
 const OIL_X = 22;
 const FUEL_X = 142;

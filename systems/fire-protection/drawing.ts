@@ -72,6 +72,7 @@ const airframe: ElementDefinition[] = [
       trailingRoot: [170, 435],
     },
   }),
+  // The flight deck windows.
   drawArtwork("fill", "M163,38 Q180,18 197,38 L194,43 Q180,31 166,43 Z"),
 ];
 

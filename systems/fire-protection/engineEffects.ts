@@ -25,28 +25,32 @@ const BOTH_ENGINES_ON_LOOP_A: Condition = {
 function defineFireEffects(side: Side): EffectDefinition[] {
   const { fireSwitch, detection } = getSideIds(side);
   const { engine } = getEngineIds(side);
-  const burning = matchEngineFireBurning(side);
+  const fireBurning = matchEngineFireBurning(side);
   return [
     {
-      trigger: { allOf: [burning], all: [detection] },
+      trigger: { allOf: [fireBurning], all: [detection] },
       text: `The ${side.id} engine is burning with no loop to sense it: no bell, no FIRE ENG ${side.letter} and no light in its fire switch.`,
       outcome: "lost",
     },
     {
-      trigger: { allOf: [burning], operatingIds: [engine] },
+      trigger: { allOf: [fireBurning], operatingIds: [engine] },
       text: `The burning ${side.id} engine still runs and still gets fuel. An engine fire brings no automatic shutdown or discharge.`,
       outcome: "limited",
       relatedCardIds: ["engines"],
     },
     {
-      trigger: { allOf: [burning], all: [engine], notFailedIds: [fireSwitch] },
+      trigger: {
+        allOf: [fireBurning],
+        all: [engine],
+        notFailedIds: [fireSwitch],
+      },
       text: `The ${side.id} engine has stopped but still burns. Until its fire switch is pulled, its hydraulic shutoff valve stays open and no bottle can be fired into it.`,
       outcome: "limited",
     },
     ...BOTTLE_NUMBERS.map(
       (bottleNumber): EffectDefinition => ({
         trigger: {
-          allOf: [burning],
+          allOf: [fireBurning],
           failedIds: [getDischargeId(side, bottleNumber)],
         },
         text: `The ${side.id} engine fire has outlasted bottle ${bottleNumber}. A discharge message confirms only that the bottle is empty, not that the fire is out.`,
@@ -101,20 +105,20 @@ function defineFireSwitchEffects(side: Side): EffectDefinition[] {
 
 function defineDetectionEffects(side: Side): EffectDefinition[] {
   const { overheat, loopA, loopB, detection } = getSideIds(side);
-  const burning = matchEngineFireBurning(side);
+  const fireBurning = matchEngineFireBurning(side);
   return [
     {
       trigger: {
         failedIds: [overheat],
         operatingIds: [detection, getEngineIds(side).engine],
-        not: burning,
+        not: fireBurning,
       },
       text: `The ${side.id} engine is too hot under its cowling, but not on fire. The crew reduces thrust and shuts it down if the heat stays. No bottle is used.`,
       outcome: "limited",
       relatedCardIds: ["engines"],
     },
     {
-      trigger: { all: [detection], not: burning },
+      trigger: { all: [detection], not: fireBurning },
       text: `With both loops lost, nothing warns of a fire or overheat in the ${side.id} engine.`,
       outcome: "lost",
     },

@@ -3,7 +3,6 @@ import { ENGINE_IDS } from "@/systems/shared/conditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import type { SummaryRule } from "@/types/content";
-import { compoundFireRules } from "./compoundFireRules";
 import {
   matchEngineFireBurning,
   matchEngineFireOut,
@@ -19,16 +18,17 @@ import {
   getSideIds,
   listLoops,
 } from "./ids";
+import { secondFailureRules } from "./secondFailureRules";
 
 /** The steps of the drill before a bottle is discharged, latest first. */
 function defineDrillRules(side: Side): SummaryRule[] {
   const { fire, persistentFire, fireSwitch } = getSideIds(side);
   const { engine, fuelControl } = getEngineIds(side);
-  const burning = matchEngineFireBurning(side);
+  const fireBurning = matchEngineFireBurning(side);
   return [
     {
       condition: {
-        allOf: [burning],
+        allOf: [fireBurning],
         failedIds: [fireSwitch],
         operatingIds: ENGINE_BOTTLE_IDS,
       },
@@ -37,7 +37,7 @@ function defineDrillRules(side: Side): SummaryRule[] {
     },
     ...BOTTLE_NUMBERS.map((bottleNumber) => ({
       condition: {
-        allOf: [burning, matchLastEngineBottle(bottleNumber)],
+        allOf: [fireBurning, matchLastEngineBottle(bottleNumber)],
         failedIds: [fireSwitch],
       },
       sentence: `The ${side.id} engine is isolated but still burns. Only bottle ${bottleNumber} is left to fire.`,
@@ -45,7 +45,7 @@ function defineDrillRules(side: Side): SummaryRule[] {
     })),
     {
       condition: {
-        allOf: [burning],
+        allOf: [fireBurning],
         failedIds: [fuelControl],
         notFailedIds: [fireSwitch],
       },
@@ -67,7 +67,7 @@ function defineDrillRules(side: Side): SummaryRule[] {
     },
     {
       condition: {
-        allOf: [burning],
+        allOf: [fireBurning],
         all: [engine],
         notFailedIds: [fireSwitch],
       },
@@ -177,7 +177,7 @@ function defineBottleRule(bottleNumber: BottleNumber): SummaryRule {
 }
 
 export const engineSummaryRules: SummaryRule[] = [
-  ...compoundFireRules,
+  ...secondFailureRules,
   ...SIDES.flatMap((side) => [
     ...defineDrillRules(side),
     ...BOTTLE_NUMBERS.flatMap((bottleNumber) =>

@@ -36,6 +36,7 @@ export const ALL_SURFACES_LOST: Condition = {
   all: [...PRIMARY_SURFACE_IDS, ...SPOILER_IDS, STABILIZER],
 };
 
+/** All three systems are lost, so only the RAT pump can be supplying the center flight controls. */
 export const RAT_PRESSURE_ONLY: Condition = {
   all: HYDRAULIC_SYSTEM_IDS,
   operatingIds: [CENTER_FLIGHT_CONTROLS],

@@ -89,7 +89,7 @@ function drawNormalSupply(
   ];
 }
 
-/** Drawn only while `sourceId` carries the cabinet. */
+/** Drawn only while `sourceId` powers the cabinet. */
 function drawFallbackSupply(
   cabinetKey: CabinetKey,
   sourceId: ComponentId,

@@ -259,7 +259,7 @@ const SPOILER_SUPPLIES: SpoilerSupply[] = [
   ),
 }));
 
-/** Withdrawn while the sentence of an earlier supply names all of `panelNumbers`. */
+/** Suppressed while the sentence of an earlier supply names all of `panelNumbers`. */
 function defineSpoilerSupplyEffect(
   { id, name, panelNumbers }: SpoilerSupply,
   index: number

@@ -20,6 +20,7 @@ import {
   MANIFOLD_IDS,
 } from "./ids";
 
+// Each tank has a tap outline (`_POINTS`), a drawn outline (`_OPTIONS`) and a fuel level (`_FUEL`).
 const MAIN_TANK_POINTS = parsePoints("115,137 5,204 5,314 30,314 115,282");
 const MAIN_TANK_OPTIONS = {
   isContainer: true,

@@ -56,8 +56,8 @@ export function getPitotHeatId({ id }: Position): ComponentId {
   return `ice.pitot-heat.${id}`;
 }
 
-function listBothSideIds(key: keyof SideIds): ComponentId[] {
-  return SIDES.map((side) => getSideIds(side)[key]);
+function listBothSideIds(partName: keyof SideIds): ComponentId[] {
+  return SIDES.map((side) => getSideIds(side)[partName]);
 }
 
 export const DETECTOR_IDS = listBothSideIds("detector");

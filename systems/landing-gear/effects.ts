@@ -227,7 +227,7 @@ const GEAR_FUNCTION_IDS = [
   ...BRAKE_IDS,
 ];
 
-const keptEffects: EffectDefinition[] = [
+const retainedFunctionEffects: EffectDefinition[] = [
   {
     trigger: {
       failedIds: [WHEEL_WELL_FIRE],
@@ -277,5 +277,5 @@ export const effects: EffectDefinition[] = [
   ...extensionEffects,
   ...steeringEffects,
   ...brakeEffects,
-  ...keptEffects,
+  ...retainedFunctionEffects,
 ];

@@ -20,8 +20,6 @@ export const AIR_GROUND_SENSING = "gear.air-ground-sensing";
 export const BRAKE_OVERHEAT = "gear.brake-overheat";
 export const TIRE_PRESSURE_LOSS = "gear.tire-pressure-loss";
 
-// Components of other systems.
-
 type SideIds = Record<
   "leg" | "dragBrace" | "sideBrace" | "tiller" | "brakeControlUnit",
   ComponentId

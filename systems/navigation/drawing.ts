@@ -140,7 +140,7 @@ function drawFmc(fmcNumber: number, x: number): ElementDefinition {
 const LEFT_CCR = getSideIds(LEFT).ccr;
 const RIGHT_CCR = getSideIds(RIGHT).ccr;
 
-const computing: ElementDefinition[] = [
+const computingResources: ElementDefinition[] = [
   ...SIDES.flatMap(drawCcr),
   drawLine(
     [
@@ -204,7 +204,7 @@ function drawSurveillanceFunction(
 
 export const drawing: ElementDefinition[] = [
   ...displayDrawing,
-  ...computing,
+  ...computingResources,
   ...sensorDrawing,
   ...SIDES.flatMap(drawRadios),
   drawArtwork("airframe", createPanelPath([180, RADIO_Y], 102, 48, 8)),

@@ -221,7 +221,7 @@ function defineSingleRadioEffects(side: Side): EffectDefinition[] {
   ];
 }
 
-/** What the crew keeps when the failure is on another card. */
+/** Functions that remain available when the failure is on another card. */
 const unaffectedEffects: EffectDefinition[] = [
   {
     trigger: {

@@ -54,22 +54,22 @@ export function getFmcId(fmcNumber: number): ComponentId {
   return `navigation.fmc.${fmcNumber}`;
 }
 
-function listSideIds(key: keyof SideIds): ComponentId[] {
-  return SIDES.map((side) => getSideIds(side)[key]);
+function listBothSideIds(partName: keyof SideIds): ComponentId[] {
+  return SIDES.map((side) => getSideIds(side)[partName]);
 }
 
-export const IRU_IDS = listSideIds("iru");
-export const AHRU_IDS = listSideIds("ahru");
+export const IRU_IDS = listBothSideIds("iru");
+export const AHRU_IDS = listBothSideIds("ahru");
 export const INERTIAL_UNIT_IDS = [...IRU_IDS, ...AHRU_IDS];
-export const AOA_VANE_IDS = listSideIds("aoaVane");
-export const INR_IDS = listSideIds("inr");
-export const GPS_IDS = listSideIds("gps");
-export const ILS_IDS = listSideIds("ils");
-export const DME_IDS = listSideIds("dme");
-export const RADIO_ALTIMETER_IDS = listSideIds("radioAltimeter");
-export const CCR_IDS = listSideIds("ccr");
-export const SURVEILLANCE_IDS = listSideIds("surveillance");
-export const DC_BUS_IDS = listSideIds("dcBus");
+export const AOA_VANE_IDS = listBothSideIds("aoaVane");
+export const INR_IDS = listBothSideIds("inr");
+export const GPS_IDS = listBothSideIds("gps");
+export const ILS_IDS = listBothSideIds("ils");
+export const DME_IDS = listBothSideIds("dme");
+export const RADIO_ALTIMETER_IDS = listBothSideIds("radioAltimeter");
+export const CCR_IDS = listBothSideIds("ccr");
+export const SURVEILLANCE_IDS = listBothSideIds("surveillance");
+export const DC_BUS_IDS = listBothSideIds("dcBus");
 export const PITOT_IDS = POSITIONS.map(getPitotId);
 export const STATIC_IDS = POSITIONS.map(getStaticId);
 export const FMC_IDS = [1, 2, 3].map(getFmcId);

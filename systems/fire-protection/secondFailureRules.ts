@@ -59,28 +59,28 @@ const dualFireRules: SummaryRule[] = [
 ];
 
 /** An engine fire together with a second emergency, or with a failure that defeats the drill. */
-function defineCompoundFireRules(side: Side): SummaryRule[] {
+function defineSecondFailureRules(side: Side): SummaryRule[] {
   const { persistentFire, detection, fireSwitch } = getSideIds(side);
-  const burning = matchEngineFireBurning(side);
+  const fireBurning = matchEngineFireBurning(side);
   return [
     {
-      condition: { allOf: [burning, BATTERY_POWER_ONLY], all: ENGINE_IDS },
+      condition: { allOf: [fireBurning, BATTERY_POWER_ONLY], all: ENGINE_IDS },
       sentence: `The ${side.id} engine is on fire, and the airplane is gliding with ten minutes of battery.`,
       priority: Priority.emergency + 91,
     },
     {
-      condition: { allOf: [burning, RAT_POWER_ONLY], all: ENGINE_IDS },
+      condition: { allOf: [fireBurning, RAT_POWER_ONLY], all: ENGINE_IDS },
       sentence: `The ${side.id} engine is on fire, and the airplane is gliding with only the RAT for power.`,
       priority: Priority.emergency + 91,
     },
     {
-      condition: { allOf: [burning], all: ENGINE_IDS },
+      condition: { allOf: [fireBurning], all: ENGINE_IDS },
       sentence: `The ${side.id} engine is on fire and neither engine is running, so the airplane is gliding.`,
       priority: Priority.emergency + 83,
     },
     {
       condition: {
-        allOf: [burning],
+        allOf: [fireBurning],
         all: [detection],
         notFailedIds: [fireSwitch],
       },
@@ -88,29 +88,33 @@ function defineCompoundFireRules(side: Side): SummaryRule[] {
       priority: Priority.emergency + 58,
     },
     {
-      condition: { allOf: [burning], all: [EICAS], notFailedIds: [fireSwitch] },
+      condition: {
+        allOf: [fireBurning],
+        all: [EICAS],
+        notFailedIds: [fireSwitch],
+      },
       sentence: `The ${side.id} engine is on fire, and with every main display blank EICAS cannot show it.`,
       priority: Priority.emergency + 58,
     },
     {
-      condition: { allOf: [burning], all: [HOT_BATTERY_BUS] },
+      condition: { allOf: [fireBurning], all: [HOT_BATTERY_BUS] },
       sentence: `The ${side.id} engine is on fire, and with the hot battery bus dead no bottle will fire.`,
       priority: Priority.emergency + 57,
     },
     {
-      condition: { allOf: [burning], all: ENGINE_BOTTLE_IDS },
+      condition: { allOf: [fireBurning], all: ENGINE_BOTTLE_IDS },
       sentence: `The ${side.id} engine is on fire, and no bottle is left to fight it.`,
       priority: Priority.emergency + 56,
     },
     {
       condition: {
-        allOf: [burning, matchOnlyEngineLost(getOppositeSide(side))],
+        allOf: [fireBurning, matchOnlyEngineLost(getOppositeSide(side))],
       },
       sentence: `The ${side.id} engine is on fire, and it is the only engine still running.`,
       priority: Priority.emergency + 55,
     },
     ...OTHER_FIRES.map(({ ids, location }) => ({
-      condition: { allOf: [burning, matchAnyFailed(...ids)] },
+      condition: { allOf: [fireBurning, matchAnyFailed(...ids)] },
       sentence: `The ${side.id} engine is on fire, and another fire is burning in ${location}.`,
       priority: Priority.emergency + 55,
     })),
@@ -126,7 +130,7 @@ function defineCompoundFireRules(side: Side): SummaryRule[] {
   ];
 }
 
-export const compoundFireRules: SummaryRule[] = [
+export const secondFailureRules: SummaryRule[] = [
   ...dualFireRules,
-  ...SIDES.flatMap(defineCompoundFireRules),
+  ...SIDES.flatMap(defineSecondFailureRules),
 ];
