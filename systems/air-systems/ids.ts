@@ -1,8 +1,8 @@
 import type { Side } from "@/systems/shared/sides";
 import type { ComponentId } from "@/types/condition";
 
-export const LEFT_PACK = "air.pack.left";
-export const RIGHT_PACK = "air.pack.right";
+const LEFT_PACK = "air.pack.left";
+const RIGHT_PACK = "air.pack.right";
 export const PACK_IDS = [LEFT_PACK, RIGHT_PACK];
 export const UPPER_RECIRCULATION_FAN = "air.recirculation-fan.upper";
 export const FLIGHT_DECK_ZONE = "air.zone.flight-deck";

@@ -1,4 +1,5 @@
 import { FIRST_OFFICER_DISPLAYS } from "@/systems/navigation/ids";
+import { matchOnlyFailed } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
 import { getOppositeSide, SIDES, type Side } from "@/systems/shared/sides";
 import { createPair } from "@/systems/shared/sources";
@@ -38,10 +39,7 @@ function defineChannelRules({
   const supplyPairs = [createPair(partner.generator, bus)];
   return [
     {
-      condition: {
-        failedIds: [bus],
-        operatingIds: MAIN_BUS_IDS.filter((id) => id !== bus),
-      },
+      condition: matchOnlyFailed(MAIN_BUS_IDS, bus),
       sentence: `Bus ${name} is dead, and ${ATRU_PUMPS[name]} with it. Three main buses remain.`,
       priority: Priority.moderate + 60,
     },

@@ -2,6 +2,7 @@ import { RAT_PUMP } from "@/systems/hydraulics/ids";
 import { ENGINE_IDS, INSTRUMENT_BUS_IDS } from "@/systems/shared/conditions";
 import {
   matchAnyLost,
+  matchOnlyLost,
   matchOnlyOperating,
 } from "@/systems/shared/groupConditions";
 import { Priority } from "@/systems/shared/priorities";
@@ -138,12 +139,7 @@ const multipleBusRules: SummaryRule[] = [
     priority: Priority.severe + 20,
   })),
   ...BUS_PAIRS.map(({ channels: [first, second], loss, priority }) => ({
-    condition: {
-      all: [first.bus, second.bus],
-      operatingIds: MAIN_BUS_IDS.filter(
-        (id) => id !== first.bus && id !== second.bus
-      ),
-    },
+    condition: matchOnlyLost(MAIN_BUS_IDS, first.bus, second.bus),
     sentence: `Buses ${first.name} and ${second.name} are dead: ${loss}.`,
     priority,
   })),

@@ -20,7 +20,7 @@ import {
   STABILIZER_R2,
 } from "./ids";
 
-export interface PowerSource {
+interface PowerSource {
   id: ComponentId;
   /** As on the manual's diagram: the hydraulic system, or E for electric. */
   letter: "L" | "C" | "R" | "E";

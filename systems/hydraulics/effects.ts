@@ -1,7 +1,7 @@
 import { RAT } from "@/systems/electrical/ids";
 import { HYDRAULIC_SYSTEM_IDS } from "@/systems/shared/conditions";
 import type { EffectDefinition } from "@/systems/shared/defineSystem";
-import { matchOnlyLost } from "@/systems/shared/groupConditions";
+import { matchOnlyOperating } from "@/systems/shared/groupConditions";
 import {
   getOppositeSide,
   POSITIONS,
@@ -61,10 +61,7 @@ function defineSystemEffects({ id }: Position): EffectDefinition[] {
       relatedCardIds: ["flight-controls"],
     },
     {
-      trigger: matchOnlyLost(
-        HYDRAULIC_SYSTEM_IDS,
-        ...HYDRAULIC_SYSTEM_IDS.filter((systemId) => systemId !== system)
-      ),
+      trigger: matchOnlyOperating(HYDRAULIC_SYSTEM_IDS, system),
       text: `Only the ${id} system has pressure. Expect degraded handling, a faster approach and a longer landing, at the nearest suitable airport.`,
       outcome: "limited",
     },

@@ -24,7 +24,7 @@ export interface Planform {
 }
 
 /** A plan view, nose up. Cards stretch it to make room, and it may run off the viewBox. */
-export interface AirframeLayout {
+interface AirframeLayout {
   fuselageHalfWidth: number;
   /** The left nacelle. Omit it when the card draws the engines as symbols. */
   nacelle?: { center: Point; width: number; height: number };

@@ -171,7 +171,7 @@ const MIRRORED_ANCHORS = {
   end: "start",
 } as const;
 
-export function mirrorPoint([x, y]: Point): Point {
+function mirrorPoint([x, y]: Point): Point {
   return [VIEW_BOX.w - x, y];
 }
 

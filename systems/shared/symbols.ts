@@ -1,7 +1,7 @@
 import type { SymbolName } from "@/types/drawing";
 
 /** Paths are drawn pointing up in the square from -1 to 1. */
-export interface SymbolDefinition {
+interface SymbolDefinition {
   /** A circle, a rounded rectangle or a path. */
   body: "circle" | { cornerRadius: number } | { path: string };
   /** Fluid or agent, shown while the part operates. */
