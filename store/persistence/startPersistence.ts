@@ -27,7 +27,7 @@ function persistRecord<State>(
 ): Persistence & { loading: Promise<void> } {
   // Nothing is written over a record that has not been read, or that may be intact.
   let isWritable = false;
-  let storedText: string | null = serializeRecord(record.getState());
+  let storedText: string | null = null;
 
   function writeRecord(): void {
     const text = serializeRecord(record.getState());
@@ -52,7 +52,7 @@ function persistRecord<State>(
       reportStorageProblem({ recordLabel: record.label, cause: result.status });
     }
     isWritable = result.status !== "newer-version";
-    storedText = text ?? storedText;
+    storedText = text;
     scheduleWrite();
   }
 

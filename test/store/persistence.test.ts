@@ -212,6 +212,18 @@ describe("writing", () => {
 
   beforeEach(async () => {
     storage = await startProcess(createMemoryStorage());
+    storage.setItem.mockClear();
+  });
+
+  it("saves a change made before persistence started", async () => {
+    persistence.stopWriting();
+    storage.items.clear();
+    markCardExplored("apu");
+    persistence = startPersistence(storage);
+    await jest.runAllTimersAsync();
+    expect(readStoredState(storage, "card-progress")).toMatchObject([
+      { cardId: "apu" },
+    ]);
   });
 
   it("gives every record back on the next launch", async () => {
