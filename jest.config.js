@@ -10,6 +10,20 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     setupFilesAfterEnv: ["<rootDir>/test/support/setupScreens.js"],
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
+    // As in the shipped bundle, the React Compiler runs on everything outside node_modules.
+    transform: {
+      "^(?!.*node_modules).*\\.tsx?$": [
+        "babel-jest",
+        {
+          caller: {
+            name: "metro",
+            bundler: "jest",
+            platform,
+            supportsReactCompiler: true,
+          },
+        },
+      ],
+    },
   };
 }
 
