@@ -42,7 +42,7 @@ export function Sheet({
     >
       <Pressable aria-hidden onPress={closeRoute} style={styles.scrim} />
       <Animated.View
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={closeRoute}
         style={[styles.sheet, { paddingBottom: insets.bottom }, offsetStyle]}
       >
