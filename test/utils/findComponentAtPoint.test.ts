@@ -35,6 +35,14 @@ describe("on a row of squares", () => {
       createSquare("fire.apu-fire", 500, 20, {
         visibilityCondition: { failedIds: ["fire.apu-fire"] },
       }),
+      {
+        kind: "label",
+        componentId: "engine.left",
+        points: [[600, 0]],
+        text: "L ENG",
+        anchor: "start",
+        fontSize: 10,
+      },
     ],
   };
 
@@ -47,6 +55,8 @@ describe("on a row of squares", () => {
     ["a container away from its parts", 220, "apu.engine"],
     ["a part inside a container on a near miss", 287, "electrical.rat"],
     ["nothing on a hidden shape", 510, undefined],
+    ["the part of a caption under the point", 610, "engine.left"],
+    ["nothing beside a caption", 590, undefined],
   ])("finds %s", (_, x, expectedId) => {
     expect(
       findComponentAtPoint(card, aircraft.normalState, [x, 0], TAP_RADIUS)
