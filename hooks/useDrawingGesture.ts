@@ -1,6 +1,7 @@
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Point } from "@/types/drawing";
+import { startDoubleTapInterval } from "@/utils/ignoreDoubleTap";
 import {
   applyPan,
   applyPinch,
@@ -69,6 +70,11 @@ export function useDrawingGesture(
     .onStart((event) => {
       "worklet";
       reportPress(event.x, event.y, true);
+    })
+    .onEnd(() => {
+      "worklet";
+      // The lifting finger must not press the sheet that has opened under it.
+      scheduleOnRN(startDoubleTapInterval);
     });
 
   const tap = Gesture.Tap()

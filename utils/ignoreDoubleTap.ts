@@ -2,7 +2,11 @@ export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 let lastActionTime = Number.NEGATIVE_INFINITY;
 
-/** Whether `ignoreDoubleTap` has just run an action. */
+export function startDoubleTapInterval(): void {
+  lastActionTime = Date.now();
+}
+
+/** Whether a tap now would fall within the interval. */
 export function isDoubleTap(): boolean {
   // The absolute value keeps a clock that is set back from blocking taps.
   return Math.abs(Date.now() - lastActionTime) < DOUBLE_TAP_INTERVAL_MS;
@@ -14,7 +18,7 @@ export function isDoubleTap(): boolean {
  */
 export function ignoreDoubleTap(action: () => void): void {
   if (!isDoubleTap()) {
-    lastActionTime = Date.now();
+    startDoubleTapInterval();
     action();
   }
 }

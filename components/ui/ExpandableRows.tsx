@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { Colors } from "@/constants/colors";
+import { ignoreDoubleTap } from "@/utils/ignoreDoubleTap";
 import { ListRow } from "./ListRow";
 
 interface ExpandableRowsProps {
@@ -25,7 +26,7 @@ export function ExpandableRows({
     <ListRow
       icon={{ name: "ellipsis-horizontal", color: Colors.accent }}
       key="expander"
-      onPress={() => setIsExpanded(true)}
+      onPress={() => ignoreDoubleTap(() => setIsExpanded(true))}
       text={`Show ${hiddenCount} more`}
     />,
     ...rows.slice(leadingCount + hiddenCount),

@@ -4,6 +4,9 @@ import { DOUBLE_TAP_INTERVAL_MS } from "@/utils/ignoreDoubleTap";
 const GESTURE_STEP_COUNT = 12;
 const LONG_PRESS_MS = 700;
 
+/** Fingers that lift while moving start a fling, and Chromium drops the next tap to stop it. */
+const FINGER_STOP_MS = 150;
+
 /** Uses the app by touch, as a person would. */
 export class AppDriver {
   page;
@@ -82,7 +85,7 @@ export class AppDriver {
           y: start.y + ((end.y - start.y) * stepIndex) / GESTURE_STEP_COUNT,
         }))
     );
-    return this.performTouch(frames, 0);
+    return this.performTouch(frames, FINGER_STOP_MS);
   }
 
   /** Spreads two fingers about `center` from `startSpan` to `endSpan` points apart. */
