@@ -27,7 +27,7 @@ export default function ConsequencesRoute(): ReactNode {
     );
   }
   return (
-    <Sheet title="What is left">
+    <Sheet isFullHeight title="What is left">
       <AppText variant="lead">{state.summary}</AppText>
       <FlightStatusPanel state={state} />
       <BackupSection quiz={quiz} state={state} />

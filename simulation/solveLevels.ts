@@ -44,13 +44,13 @@ function computeLevel(solver: Solver, node: CompiledComponent): number {
 /** One pass in dependency order. Only a cycle leaves dirty components behind. */
 function propagateLevels(solver: Solver): void {
   const { graph, levels, dirtyFlags } = solver;
-  for (
-    let index = dirtyFlags.indexOf(1);
-    index !== -1;
-    index = dirtyFlags.indexOf(1, index + 1)
-  ) {
+  const { nodes } = graph;
+  for (let index = 0; index < nodes.length; index += 1) {
+    if (dirtyFlags[index] === 0) {
+      continue;
+    }
     dirtyFlags[index] = 0;
-    const node = graph.nodes[index];
+    const node = nodes[index];
     const level = computeLevel(solver, node);
     if (level !== levels[index]) {
       levels[index] = level;

@@ -46,7 +46,7 @@ export default function PartsListRoute(): ReactNode {
     return <UnknownLink subject="card" />;
   }
   return (
-    <Sheet title={card.title}>
+    <Sheet isFullHeight title={card.title}>
       <Legend />
       <Deferred>
         {Object.entries(groupComponentIds(card)).map(([title, ids]) => (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Deferred } from "@/components/ui/Deferred";
 import { Colors } from "@/constants/colors";
@@ -13,11 +13,13 @@ interface ThumbnailProps {
   style: StyleProp<ViewStyle>;
 }
 
+/** Draws and redraws in the background, so that a screen full of thumbnails opens at once. */
 export function Thumbnail({ card, state, style }: ThumbnailProps): ReactNode {
+  const deferredState = useDeferredValue(state);
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Deferred>
-        <Schematic card={card} isThumbnail state={state} />
+        <Schematic card={card} isThumbnail state={deferredState} />
       </Deferred>
     </View>
   );

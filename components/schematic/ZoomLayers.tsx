@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -36,6 +36,8 @@ export function ZoomLayers({
 }: ZoomLayersProps): ReactNode {
   const { liveZoom, committedZoom, isZoomed } = zoom;
   const isMotionReduced = useReducedMotion();
+  // The pulse renders after the cascade has been painted.
+  const pulseState = useDeferredValue(state);
   const liveStyle = useAnimatedStyle(() => {
     const { x, y } = getTranslation(liveZoom.get(), viewport);
     return {
@@ -66,7 +68,7 @@ export function ZoomLayers({
       >
         {isZoomed && <Schematic card={card} state={state} viewBox={viewBox} />}
         {!isMotionReduced && (
-          <ChangePulse card={card} state={state} viewBox={viewBox} />
+          <ChangePulse card={card} state={pulseState} viewBox={viewBox} />
         )}
       </View>
     </Animated.View>

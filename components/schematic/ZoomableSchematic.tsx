@@ -1,15 +1,16 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import {
-  type DrawingPress,
-  useDrawingGesture,
-} from "@/hooks/useDrawingGesture";
+import useLatestCallback from "use-latest-callback";
 import type { ZoomController } from "@/hooks/useZoom";
 import type { ComponentId } from "@/types/condition";
 import type { SystemCard } from "@/types/content";
 import type { AircraftState } from "@/types/simulation";
 import { playLightHaptic } from "@/utils/haptics";
+import {
+  createDrawingGesture,
+  type DrawingPress,
+} from "@/utils/schematic/createDrawingGesture";
 import { findComponentAtPoint } from "@/utils/schematic/findComponentAtPoint";
 import { clampZoom, type Viewport } from "@/utils/schematic/zoom";
 import { ZoomLayers } from "./ZoomLayers";
@@ -31,6 +32,7 @@ export function ZoomableSchematic({
   onTapComponent,
   onLongPressComponent,
 }: ZoomableSchematicProps): ReactNode {
+  const { liveZoom, committedZoom, commitZoom } = zoom;
   const [viewport, setViewport] = useState(UNMEASURED_VIEWPORT);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -38,10 +40,10 @@ export function ZoomableSchematic({
     if (layout.width === 0 || layout.height === 0) {
       return;
     }
-    const clampedZoom = clampZoom(zoom.committedZoom, layout);
+    const clampedZoom = clampZoom(committedZoom, layout);
     setViewport({ width: layout.width, height: layout.height });
-    zoom.liveZoom.set(clampedZoom);
-    zoom.commitZoom(clampedZoom);
+    liveZoom.set(clampedZoom);
+    commitZoom(clampedZoom);
   }
 
   // Hit-testing uses gesture coordinates, because `onPress` on SVG elements misses taps on Android.
@@ -53,7 +55,12 @@ export function ZoomableSchematic({
     }
   }
 
-  const gesture = useDrawingGesture(zoom, viewport, handlePress);
+  // A stable callback keeps each tap from rebuilding the gestures and sending their worklets to the UI thread again.
+  const onPress = useLatestCallback(handlePress);
+  const gesture = useMemo(
+    () => createDrawingGesture(liveZoom, viewport, commitZoom, onPress),
+    [liveZoom, viewport, commitZoom, onPress]
+  );
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -65,14 +72,7 @@ export function ZoomableSchematic({
         style={styles.viewport}
         testID="drawing"
       >
-        {viewport !== UNMEASURED_VIEWPORT && (
-          <ZoomLayers
-            card={card}
-            state={state}
-            viewport={viewport}
-            zoom={zoom}
-          />
-        )}
+        <ZoomLayers card={card} state={state} viewport={viewport} zoom={zoom} />
       </View>
     </GestureDetector>
   );

@@ -15,6 +15,8 @@ interface SheetProps {
   children: ReactNode;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
+  /** For long content that arrives in stages, which would make the sheet jump. */
+  isFullHeight?: boolean;
   /** Adds a back button, for a sheet with pages of its own. */
   onBack?: () => void;
   title: string;
@@ -25,6 +27,7 @@ export function Sheet({
   title,
   onBack,
   footer,
+  isFullHeight,
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -44,7 +47,12 @@ export function Sheet({
       <Animated.View
         accessibilityViewIsModal
         onAccessibilityEscape={closeRoute}
-        style={[styles.sheet, { paddingBottom: insets.bottom }, offsetStyle]}
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fullHeight,
+          { paddingBottom: insets.bottom },
+          offsetStyle,
+        ]}
       >
         <LinearGradient colors={CHART_GRADIENT} style={styles.gradient} />
         <GestureDetector gesture={dragGesture}>
@@ -96,6 +104,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: Radius.sheet,
     backgroundColor: Colors.card,
   },
+  fullHeight: { flexGrow: 1 },
   gradient: { position: "absolute", top: 0, left: 0, right: 0, height: 180 },
   handle: {
     alignSelf: "center",

@@ -1,4 +1,5 @@
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
+import type { SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Point } from "@/types/drawing";
 import { startDoubleTapInterval } from "@/utils/ignoreDoubleTap";
@@ -8,8 +9,8 @@ import {
   getDrawingPoint,
   getUnitSize,
   type Viewport,
-} from "@/utils/schematic/zoom";
-import type { ZoomController } from "./useZoom";
+  type Zoom,
+} from "./zoom";
 
 /** In screen points. */
 const TAP_RADIUS = 22;
@@ -24,9 +25,10 @@ export interface DrawingPress {
 }
 
 /** Pinch and pan, long press or tap: whichever activates first cancels the others. */
-export function useDrawingGesture(
-  { liveZoom, commitZoom }: ZoomController,
+export function createDrawingGesture(
+  liveZoom: SharedValue<Zoom>,
   viewport: Viewport,
+  commitZoom: (zoom: Zoom) => void,
   onPress: (press: DrawingPress) => void
 ): ComposedGesture {
   const commitLiveZoom = (): void => {
