@@ -1,5 +1,7 @@
 import { availableParallelism } from "node:os";
+import path from "node:path";
 import { Presets, SingleBar } from "cli-progress";
+import { buildSync } from "esbuild";
 import { type JestWorkerFarm, Worker } from "jest-worker";
 import { aircraft } from "@/data/aircraft";
 import { listFailableIds } from "@/verification/failureSets";
@@ -15,10 +17,22 @@ const WORKER_HEAP_MEGABYTES = 128;
 const KILOBYTES_PER_MEGABYTE = 1024;
 const LOG_INTERVAL_MILLISECONDS = 30_000;
 
+/** Returns the bundle's path. Bundled code runs over twice as fast as modules that tsx links through getters. */
+function bundleWorker(): string {
+  const outfile = path.resolve("build/verifyTriplesWorker.cjs");
+  buildSync({
+    entryPoints: ["scripts/verifyTriplesWorker.ts"],
+    outfile,
+    bundle: true,
+    platform: "node",
+  });
+  return outfile;
+}
+
 async function verifyBatches(): Promise<VerificationReport[]> {
   const ids = listFailableIds(aircraft);
   const tripleCount = (ids.length * (ids.length - 1) * (ids.length - 2)) / 6;
-  const workerPool = new Worker(require.resolve("./verifyTriplesWorker"), {
+  const workerPool = new Worker(bundleWorker(), {
     enableWorkerThreads: true,
     numWorkers: Math.min(availableParallelism(), MAXIMUM_WORKER_COUNT),
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MEGABYTES },
