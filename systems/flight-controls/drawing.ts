@@ -138,7 +138,7 @@ const centerCabinets: ElementDefinition[] = [
 ];
 
 const hydraulics: ElementDefinition[] = [
-  drawLabel("HYDRAULICS", [56, 301]),
+  drawLabel("HYD FLUID", [56, 301]),
   ...POSITIONS.map(({ id, letter }, index) =>
     drawSymbol(
       "reservoir",

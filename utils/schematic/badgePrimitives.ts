@@ -5,6 +5,7 @@ import type { Appearance, Point, ShapeElement } from "@/types/drawing";
 import { createCirclePath, type PathPrimitive } from "./primitives";
 
 const BADGE_RADIUS = 5.5;
+const MARKER_BADGE_RADIUS = 4;
 const CROSS = "M-0.38,-0.38 L0.38,0.38 M0.38,-0.38 L-0.38,0.38";
 const RIGHT_HALF_DISC = "M0,-0.8 C1.06,-0.8 1.06,0.8 0,0.8 Z";
 
@@ -23,17 +24,20 @@ export function createBadgePaths(
   shape: ShapeElement,
   appearance: Appearance
 ): PathPrimitive[] {
-  const hasBadge = appearance === "failed" || appearance === "degraded";
-  if (!hasBadge || shape.symbol === "marker" || shape.symbol === "fire") {
+  const isMarker = shape.symbol === "marker";
+  const hasBadge =
+    appearance === "failed" || (appearance === "degraded" && !isMarker);
+  if (!hasBadge || shape.symbol === "fire") {
     return [];
   }
+  const radius = isMarker ? MARKER_BADGE_RADIUS : BADGE_RADIUS;
   const center = getBadgeCenter(shape);
-  const bounds = createBounds(center, 2 * BADGE_RADIUS, 2 * BADGE_RADIUS);
+  const bounds = createBounds(center, 2 * radius, 2 * radius);
   const color = StatusColors[appearance];
   if (appearance === "failed") {
     return [
       {
-        d: createCirclePath(center, BADGE_RADIUS),
+        d: createCirclePath(center, radius),
         fill: color,
         stroke: Colors.background,
         strokeWidth: 1,
@@ -41,13 +45,13 @@ export function createBadgePaths(
       {
         d: fitUnitPath(CROSS, bounds),
         stroke: Colors.onAccent,
-        strokeWidth: 1.5,
+        strokeWidth: radius / 4,
       },
     ];
   }
   return [
     {
-      d: createCirclePath(center, BADGE_RADIUS * 0.8),
+      d: createCirclePath(center, radius * 0.8),
       fill: Colors.background,
       stroke: color,
       strokeWidth: 1,

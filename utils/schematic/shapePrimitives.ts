@@ -23,10 +23,9 @@ import {
   type Primitives,
 } from "./primitives";
 
-// A marker is too small for a badge, so it shows these two statuses in its own body.
+// Markers come in tight rows that degrade together, so they show it in their own body and not by a badge.
 const DEGRADED_MARKER_FILL =
   "M-1,0 L1,0 L1,0.5 Q1,1 0.7,1 L-0.7,1 Q-1,1 -1,0.5 Z";
-const FAILED_MARKER_STRIKE = "M-0.85,0.8 L0.85,-0.8";
 
 export function isLit(appearance: Appearance | null): boolean {
   return (
@@ -136,9 +135,7 @@ function createUnitDetails(
   if (shape.symbol === "marker" && appearance === "degraded") {
     details.push({ d: DEGRADED_MARKER_FILL, fill: color, fillOpacity: 0.35 });
   }
-  if (shape.symbol === "marker" && appearance === "failed") {
-    details.push({ d: FAILED_MARKER_STRIKE, stroke: color, strokeWidth: 1 });
-  }
+
   return details;
 }
 
