@@ -97,7 +97,8 @@ export interface LabelElement extends ElementBase {
   text: string;
 }
 
-export type ArtworkStyle = "airframe" | "panel" | "stroke" | "fill";
+/** A `fade` blends the artwork under it into the background, toward its outline and beyond. */
+export type ArtworkStyle = "airframe" | "fade" | "panel" | "stroke" | "fill";
 
 /** An airframe, a cutaway or a detail. It takes no taps. */
 export interface ArtworkElement extends ElementBase {

@@ -1,5 +1,5 @@
 import { DC_FUEL_PUMP } from "@/systems/apu/ids";
-import { drawAirframe } from "@/systems/shared/airframe";
+import { drawAirframe, EDGE_FADE } from "@/systems/shared/airframe";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -117,6 +117,7 @@ export const airframeDrawing: ElementDefinition[] = [
       trailingRoot: [141, 296],
     },
   }),
+  EDGE_FADE,
   ...SIDES.flatMap(drawMainTank),
   ...centerTank,
 ];

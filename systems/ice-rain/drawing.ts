@@ -1,4 +1,5 @@
 import { VOTED_AIRSPEED } from "@/systems/navigation/ids";
+import { EDGE_FADE } from "@/systems/shared/airframe";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -55,6 +56,7 @@ const airframe: ElementDefinition[] = [
     "airframe",
     "M180,6 C208,6 253,62 253,170 L253,470 L107,470 L107,170 C107,62 152,6 180,6 Z"
   ),
+  EDGE_FADE,
 ];
 
 function listSlatCorners(outboardX: number, inboardX: number): Point[] {

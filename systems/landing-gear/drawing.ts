@@ -1,5 +1,6 @@
 import { HOT_BATTERY_BUS } from "@/systems/electrical/ids";
 import { CENTER_SYSTEM, NOSE_GEAR_VALVE } from "@/systems/hydraulics/ids";
+import { EDGE_FADE } from "@/systems/shared/airframe";
 import type { ElementDefinition } from "@/systems/shared/defineSystem";
 import {
   drawArtwork,
@@ -42,6 +43,7 @@ const airframe: ElementDefinition[] = [
     "airframe",
     "M180,62 C207,62 228,84 228,112 C228,140 207,161 180,161 C153,161 132,140 132,112 C132,84 153,62 180,62 Z"
   ),
+  EDGE_FADE,
 ];
 
 function drawTiller(side: Side): ElementDefinition[] {

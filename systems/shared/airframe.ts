@@ -98,3 +98,9 @@ export function drawAirframe(layout: AirframeLayout): ElementDefinition[] {
     drawArtwork("airframe", createFuselagePath(layout)),
   ];
 }
+
+/** Follows an airframe that runs off the viewBox, so that it has no hard edge on any screen. */
+export const EDGE_FADE: ElementDefinition = drawArtwork(
+  "fade",
+  `M0,0 L${VIEW_BOX.w},0 L${VIEW_BOX.w},${VIEW_BOX.h} L0,${VIEW_BOX.h} Z`
+);
