@@ -62,7 +62,7 @@ const tripleHydraulicLoss = defineScenario({
     },
     {
       title: "The right system leaks too",
-      text: "The RAT deploys, but the center reservoir is empty, so it has nothing to pump. Only the electric surfaces move: the stabilizer gives pitch, and spoilers 4, 5, 10 and 11 give roll. The autopilot disconnects, while the electric brakes are unaffected.",
+      text: "The RAT deploys, but the center reservoir is empty, so it has nothing to pump. Only the electric surfaces move: the stabilizer gives pitch, and spoilers 4, 5, 10 and 11 give roll. The autopilot is assumed to disconnect. The electric brakes are unaffected.",
       failedIds: ALL_FLUID_LOST,
     },
     {

@@ -63,7 +63,7 @@ export const powerScenarios: Scenario[] = [
     title: "Right engine failure",
     description: "The right engine stops in cruise.",
     question: "The right engine has failed in cruise.",
-    prompt: "What stops with it, and what do its igniters do?",
+    prompt: "Can you hold altitude, and what do the right igniters do?",
     failedIds: ["engine.right"],
     cardIds: ["engines", "electrical", "hydraulics", "ice-rain"],
   },

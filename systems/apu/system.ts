@@ -13,7 +13,7 @@ export const apu = defineSystem({
   glossary: {
     APU: "Auxiliary power unit",
     "ATRU R2":
-      "The autotransformer rectifier unit that a battery start passes through",
+      "The auto-transformer rectifier unit that a battery start passes through",
     BATT: "Battery",
     CAPT: "The captain’s instrument bus, which powers the fuel valve and the DC pump. Shown when lost",
     "DC PUMP": "Direct current fuel pump",

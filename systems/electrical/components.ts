@@ -101,7 +101,7 @@ const standbySources: ComponentDefinition[] = [
     id: RAT,
     name: "Ram air turbine",
     description:
-      "The RAT is a propeller that drops into the airstream to turn a generator and a hydraulic pump. It deploys by itself if both engines fail, all three hydraulic systems lose pressure, or both pilots’ instruments lose their normal power.",
+      "The RAT is a propeller that drops into the airstream to turn a generator and a hydraulic pump. In cruise it deploys by itself if both engines fail, all three hydraulic systems lose pressure, or both pilots’ instruments lose their normal power. Near the ground, it also deploys if all four electric hydraulic pumps are lost together with an engine failure or a flight control fault.",
     activationCondition: {
       anyOf: [
         BOTH_ENGINES_LOST,

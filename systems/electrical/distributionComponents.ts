@@ -110,7 +110,7 @@ const standbyDistribution: ComponentDefinition[] = [
     id: BACKUP_BUS,
     name: "Backup bus",
     description:
-      "The only 235 Vac bus that the RAT can feed. It supplies the two instrument TRUs and heats the center pitot.",
+      "The only 235 Vac bus that the RAT can feed. Its normal source is bus R2, then L1. It supplies the two instrument TRUs and heats the center pitot.",
     kind: "bus",
     sources: [R2.bus, L1.bus, RAT_GENERATOR],
     sourceLogic: "priority",

@@ -199,7 +199,7 @@ const multipleGeneratorRules: SummaryRule[] = [
       allOf: [matchGeneratorsLost(3), ENGINE_LOST, APU_FEEDS_BUSES],
     },
     sentence:
-      "An engine and three generators are out. With the APU, every main bus has power.",
+      "An engine and a third generator are out. The APU has started to feed the main buses.",
     priority: Priority.major + 70,
   },
   {

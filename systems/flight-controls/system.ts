@@ -19,6 +19,8 @@ export const flightControls = defineSystem({
     E: "Electric actuator, powered from bus L2 or R2",
     "FLT CTRL": "Flight control",
     "HOT BATT": "Hot battery bus",
+    "HYD FLUID":
+      "The left, center and right hydraulic reservoirs. A leak in one stops every actuator with that letter",
     "L, C, R":
       "On a reservoir or power marker: the left, center or right hydraulic system",
     "L DC, R DC": "The 28 Vdc buses, shown while they power a cabinet",
@@ -26,7 +28,7 @@ export const flightControls = defineSystem({
     PFC: "Primary flight computer",
     "PFC DISC": "The switch that disconnects the primary flight computers",
     PMG: "Permanent magnet generator",
-    RAT: "Ram air turbine",
+    "RAT PUMP": "The ram air turbine’s pump, which needs center fluid",
     "SPD, IRS, FLAP":
       "Shown when lost: the airspeed, inertial data and slat and flap position that normal mode needs",
     STAB: "Horizontal stabilizer",

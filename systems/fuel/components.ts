@@ -156,7 +156,7 @@ function defineLeak(side: Side): ComponentDefinition {
   return {
     id: getSideIds(side).leak,
     name: `${side.title} fuel leak`,
-    description: `Fuel is escaping from the ${side.id} tank or engine. The crew sees a growing imbalance, and less fuel on the gauges than the flight computer has calculated.`,
+    description: `Fuel is escaping from the ${side.id} tank or engine. The crew sees a growing imbalance, and less fuel on the gauges than the flight management computer has calculated.`,
     role: "event",
     statusLabels: { standby: "No leak", failed: "Leaking" },
     actionLabels: { set: "Start a leak", clear: "Stop the leak" },

@@ -23,6 +23,7 @@ export const fuel = defineSystem({
     "MAIN JETT": "Main tank jettison valve",
     NITROGEN: "Nitrogen generation system",
     NOZZLE: "Jettison nozzle valve",
+    SCAVENGE: "Moves leftover center fuel to the main tanks",
     "SPAR VALVE": "The engine’s fuel shutoff at the wing",
     SUCTION: "The engine draws from its main tank without pump pressure",
   },

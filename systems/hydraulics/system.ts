@@ -16,10 +16,11 @@ export const hydraulics = defineSystem({
     ELEC: "Electric demand pump",
     ENG: "Engine-driven pump",
     "FLT CTRL": "Flight controls",
-    ISLN: "Isolation valve",
+    ISLN: "Isolation valve. The one between C1 and C2 saves fluid for steering",
+    "L, C, R SYSTEM": "Left, center and right hydraulic system",
     "L, R, L1 to R2":
       "Under a pump: the engine or the ±270 Vdc supply that drives it",
-    RAT: "Ram air turbine",
+    RAT: "Ram air turbine. The pump above it feeds only the center flight controls",
     REV: "Thrust reverser",
     SOV: "Shutoff valve",
   },

@@ -20,6 +20,7 @@ export const iceRain = defineSystem({
     CORE: "Engine core anti-ice",
     SIDE: "Side window heat",
     "ICE DET": "Ice detector",
+    "L, C, R": "Left, center, right",
     "L ENG, R ENG": "The engine that supplies the hot air",
     "L 115, R 115": "The left and right 115 Vac buses",
     "L2, R2": "The 235 Vac buses that heat the wings",

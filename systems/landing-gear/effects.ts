@@ -13,6 +13,7 @@ import {
   ALL_LEGS_LOCKED_DOWN,
   ANY_LEG_EXTENDABLE,
   DIFFERENTIAL_BRAKING_AVAILABLE,
+  DOWN_SELECTED,
   matchAlternateExtensionNeeded,
   matchLegDown,
   matchLegExtendable,
@@ -112,6 +113,14 @@ const extensionEffects: EffectDefinition[] = [
   {
     trigger: { ...ALTERNATE_EXTENSION_NEEDED, failedIds: [LEVER_DOWN] },
     text: "The lever is down, but the gear still hangs on its uplocks. It takes ALTN GEAR to release them.",
+    outcome: "limited",
+  },
+  {
+    trigger: {
+      allOf: [DOWN_SELECTED],
+      not: { allOf: LEG_IDS.map(matchLegDown) },
+    },
+    text: "Gear already down and locked would stay down. It shows as up because this card treats every failure as present before the gear was selected.",
     outcome: "limited",
   },
   {

@@ -81,11 +81,13 @@ export function matchDriveInoperative(drive: Drive): Condition {
   };
 }
 
+export const EXTENSION_SELECTED = matchAnyFailed(
+  LEVER_EXTENDED,
+  ALTERNATE_SWITCH
+);
+
 export function matchPanelsExtended({ id }: Drive): Condition {
-  return {
-    operatingIds: [id],
-    allOf: [matchAnyFailed(LEVER_EXTENDED, ALTERNATE_SWITCH)],
-  };
+  return { operatingIds: [id], allOf: [EXTENSION_SELECTED] };
 }
 
 function matchBothDrives(matchDrive: (drive: Drive) => Condition): Condition {

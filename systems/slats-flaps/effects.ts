@@ -18,6 +18,7 @@ import {
   BOTH_IN_SECONDARY_MODE,
   BOTH_INOPERATIVE,
   BOTH_NEED_ALTERNATE_MODE,
+  EXTENSION_SELECTED,
   matchAlternateMode,
   matchAlternateModeNeeded,
   matchDriveInoperative,
@@ -87,6 +88,11 @@ const driveLossEffects: EffectDefinition[] = [
     },
     text: "The flaps have their own drive and still follow the lever, for a flaps 20 landing. Alternate mode must not be used.",
     outcome: "kept",
+  },
+  {
+    trigger: { allOf: [EXTENSION_SELECTED, matchAnyLost(...DRIVE_IDS)] },
+    text: "Slats or flaps already out would stay out. Stopped panels show as retracted because this card treats every failure as present before flaps were selected.",
+    outcome: "limited",
   },
 ];
 
