@@ -30,6 +30,8 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a file transforms React Native on a cold cache.
   testTimeout: 180_000,
+  // Without a limit a worker grows past 1 GB, and freeing that can outlast the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: "400MB",
   projects: [
     {
       ...sharedConfig,

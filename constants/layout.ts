@@ -4,7 +4,6 @@ export const Spacing = {
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
 } as const;
 
 export const Radius = {

@@ -9,6 +9,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { isDoubleTap } from "@/utils/ignoreDoubleTap";
 import { closeRoute } from "@/utils/navigation";
 
 const ENTRY_OFFSET = 64;
@@ -28,7 +29,17 @@ export function useSheetMotion(): SheetMotion {
     offset.set(withTiming(0, { easing: Easing.out(Easing.cubic) }));
   }, [offset]);
 
+  function dismissSheet(): void {
+    // `closeRoute` does nothing within the double tap interval, so the sheet slides back.
+    if (isDoubleTap()) {
+      offset.set(withTiming(0));
+    } else {
+      closeRoute();
+    }
+  }
+
   const dragGesture = Gesture.Pan()
+    .withTestId("sheet-drag")
     .activeOffsetY(10)
     .onChange(({ translationY }) => {
       "worklet";
@@ -37,7 +48,7 @@ export function useSheetMotion(): SheetMotion {
     .onEnd(({ translationY, velocityY }) => {
       "worklet";
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
-        scheduleOnRN(closeRoute);
+        scheduleOnRN(dismissSheet);
       } else {
         offset.set(withTiming(0));
       }

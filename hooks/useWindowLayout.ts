@@ -9,16 +9,20 @@ interface WindowLayout {
   hasLargeText: boolean;
   isLandscape: boolean;
   isTablet: boolean;
+  isTabletLandscape: boolean;
   width: number;
 }
 
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isTablet = Math.min(width, height) >= Size.tabletBreakpoint;
   return {
     width,
     fontScale: Math.min(fontScale, MAXIMUM_FONT_SCALE),
     hasLargeText: fontScale >= LARGE_TEXT_SCALE,
-    isLandscape: width > height,
-    isTablet: Math.min(width, height) >= Size.tabletBreakpoint,
+    isLandscape,
+    isTablet,
+    isTabletLandscape: isTablet && isLandscape,
   };
 }

@@ -1,6 +1,6 @@
 import { aircraft } from "@/data/aircraft";
+import { listPairs } from "@/simulation/listPairs";
 import type { ComponentId } from "@/types/condition";
-import { listPairs } from "@/verification/failureSets";
 import {
   STATE_INVARIANTS,
   type VerificationReport,

@@ -4,7 +4,7 @@ import { FAILED } from "./levels";
 import { getComponentIndex, listConditionIds } from "./references";
 
 /** Top of the EICAS list to bottom. */
-export const ALERT_LEVELS: readonly AlertLevel[] = [
+const ALERT_LEVELS: readonly AlertLevel[] = [
   "warning",
   "caution",
   "advisory",

@@ -4,7 +4,7 @@ import { FAILED, OPERATING, STANDBY, UNAVAILABLE } from "./levels";
 import { getComponentIndex } from "./references";
 import { listActiveSourceIds } from "./supply";
 
-export interface ConditionContext {
+interface ConditionContext {
   indexById: ReadonlyMap<ComponentId, number>;
   /** By component index. */
   supplies: readonly Supply[];

@@ -19,7 +19,7 @@ import { getNode } from "./lookup";
 import { getSupplyLevel } from "./supply";
 
 /** How a component's status follows from its causes. `set` is a failure that the user set, and has none. */
-export type CauseRelation = "set" | "lostSupply" | "gainedSupply" | "condition";
+type CauseRelation = "set" | "lostSupply" | "gainedSupply" | "condition";
 
 export interface CauseStep {
   causeIds: readonly ComponentId[];
@@ -63,7 +63,7 @@ function listMissingSourceIds(
   );
 }
 
-/** The explanations of the status of `node`, the most telling first. Some may have no causes. */
+/** The explanations of the status of `node`, in priority order. Some may have no causes. */
 function listCandidateCauses(
   aircraft: CompiledAircraft,
   state: AircraftState,

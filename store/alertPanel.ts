@@ -76,6 +76,7 @@ export function reduceAlertState(
   alerts: readonly AlertDef[]
 ): AlertPanelState {
   const newLines = alerts.filter((alert) => !previous.lines.includes(alert));
+  const remainingLines = previous.lines.filter((line) => alerts.includes(line));
   const relitLampIds = listLitLampIds(newLines);
   const audibleLines = [
     ...newLines,
@@ -83,12 +84,12 @@ export function reduceAlertState(
   ];
   return {
     newLines,
-    lines: sortByLevel([
-      ...newLines,
-      ...previous.lines.filter((line) => alerts.includes(line)),
-    ]),
-    canceledLampIds: previous.canceledLampIds.filter(
-      (lampId) => !relitLampIds.includes(lampId)
+    lines: sortByLevel([...newLines, ...remainingLines]),
+    // A cancellation ends with a new line of its level, or with the last one.
+    canceledLampIds: listLitLampIds(remainingLines).filter(
+      (lampId) =>
+        previous.canceledLampIds.includes(lampId) &&
+        !relitLampIds.includes(lampId)
     ),
     soundingWarnings: audibleLines.filter((line) => line.level === "warning"),
     auralRequest: selectAuralRequest(previous, audibleLines),

@@ -4,17 +4,17 @@ import type { QuizRecord } from "@/types/userData";
 
 const ROUND_LENGTH = 8;
 
-/** Deals `scenarios` out in turns: the first of each card, then the second of each, and so on. */
+/** Round-robin order: the first of each card, then the second of each, and so on. */
 function interleaveByCard(scenarios: readonly Scenario[]): Scenario[] {
   return scenarios
     .map((scenario, index) => ({
       scenario,
-      turn: scenarios
+      indexInCard: scenarios
         .slice(0, index)
         .filter(({ primaryCardId }) => primaryCardId === scenario.primaryCardId)
         .length,
     }))
-    .sort((first, second) => first.turn - second.turn)
+    .sort((first, second) => first.indexInCard - second.indexInCard)
     .map(({ scenario }) => scenario);
 }
 

@@ -3,7 +3,7 @@ import { create } from "zustand";
 /** An `invalid` record is replaced by its default. The other two may be intact, so they are left alone. */
 export type StorageProblemCause = "invalid" | "newer-version" | "read-error";
 
-export interface StorageProblem {
+interface StorageProblem {
   cause: StorageProblemCause;
   /** The record in the user's words, such as "quiz history". */
   recordLabel: string;

@@ -10,13 +10,6 @@ export function listFailableIds({ content }: CompiledAircraft): ComponentId[] {
     .map(({ id }) => id);
 }
 
-/** Every unordered pair of `ids`. */
-export function listPairs(ids: readonly ComponentId[]): ComponentId[][] {
-  return ids.flatMap((firstId, index) =>
-    ids.slice(index + 1).map((secondId) => [firstId, secondId])
-  );
-}
-
 /**
  * Whether some order of taps sets all of `failedIds` and meets each
  * precondition. A precondition needs its parent action set and parts operating,

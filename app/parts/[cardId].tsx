@@ -10,6 +10,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { aircraft } from "@/data/aircraft";
 import { useSheetState } from "@/hooks/useSheetState";
 import { findCard, getComponent } from "@/simulation/lookup";
+import type { ComponentRole } from "@/types/component";
 import type { ComponentId } from "@/types/condition";
 import type { SystemCard } from "@/types/content";
 
@@ -22,16 +23,15 @@ function groupComponentIds({
       element.kind === "shape" ? element.componentId : []
     )
   );
+  function listIdsByRole(role: ComponentRole): ComponentId[] {
+    return componentIds.filter(
+      (id) => getComponent(aircraft, id).role === role
+    );
+  }
   return {
-    "Crew actions": componentIds.filter(
-      (id) => getComponent(aircraft, id).role === "action"
-    ),
-    Parts: componentIds.filter(
-      (id) => getComponent(aircraft, id).role === "part"
-    ),
-    Events: componentIds.filter(
-      (id) => getComponent(aircraft, id).role === "event"
-    ),
+    "Crew actions": listIdsByRole("action"),
+    Parts: listIdsByRole("part"),
+    Events: listIdsByRole("event"),
     "From other cards": [...drawnIds].filter(
       (id) => !componentIds.includes(id)
     ),

@@ -30,10 +30,10 @@ export function EicasPanel({
   onCancelLamp,
   quiz,
 }: EicasPanelProps): ReactNode {
-  const { isTablet, isLandscape, hasLargeText, fontScale } = useWindowLayout();
-  const isTall = isTablet && isLandscape;
-  const areLampsOnTop = isTall || hasLargeText;
-  const rowCount = isTall ? SIDE_PANEL_ROW_COUNT : ROW_COUNT;
+  const { isTablet, isTabletLandscape, hasLargeText, fontScale } =
+    useWindowLayout();
+  const areLampsOnTop = isTabletLandscape || hasLargeText;
+  const rowCount = isTabletLandscape ? SIDE_PANEL_ROW_COUNT : ROW_COUNT;
   const variant = isTablet ? "eicasLarge" : "eicas";
   const litLampIds = listLitLampIds(lines, canceledLampIds);
   return (
@@ -58,7 +58,7 @@ export function EicasPanel({
         ]}
       >
         <EicasLines
-          columnCount={isTablet && !isLandscape ? 2 : 1}
+          columnCount={isTablet && !isTabletLandscape ? 2 : 1}
           isAlertingAvailable={isAlertingAvailable}
           lines={lines}
           quiz={quiz}

@@ -16,17 +16,12 @@ import { cancelLamp, useAlertStore } from "@/store/alertStore";
 import { markCardExplored } from "@/store/progressStore";
 import type { ComponentId } from "@/types/condition";
 import type { SystemCard } from "@/types/content";
-import { isDoubleTap } from "@/utils/ignoreDoubleTap";
 import { openPartInfo, openPartsList } from "@/utils/navigation";
 import { CardToolbar } from "./CardToolbar";
 import { MuteButton } from "./MuteButton";
 import { SummaryBanner } from "./SummaryBanner";
 
 function handleComponentTap(id: ComponentId): void {
-  // The second tap on a tile or a Close button must not fail the part that appears under it.
-  if (isDoubleTap()) {
-    return;
-  }
   const { state } = useAircraftStore.getState();
   if (
     getComponent(aircraft, id).failable &&
@@ -43,7 +38,7 @@ export function CardScreen({ card }: { card: SystemCard }): ReactNode {
   const lines = useAlertStore((store) => store.lines);
   const canceledLampIds = useAlertStore((store) => store.canceledLampIds);
   const zoom = useZoom();
-  const { isTablet, isLandscape } = useWindowLayout();
+  const { isTablet, isTabletLandscape } = useWindowLayout();
 
   useEffect(() => markCardExplored(card.id), [card.id]);
 
@@ -59,7 +54,7 @@ export function CardScreen({ card }: { card: SystemCard }): ReactNode {
             lines={lines}
             onCancelLamp={cancelLamp}
           />
-          {isTablet && isLandscape && <LandingSection state={state} />}
+          {isTabletLandscape && <LandingSection state={state} />}
         </>
       }
       drawing={

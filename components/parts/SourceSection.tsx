@@ -76,7 +76,7 @@ export function SourceSection({
   return (
     <ListSection title={getGroupTitle(group)}>
       {sources.map((source) => {
-        const key = listSourceIds([source]).join();
+        const key = JSON.stringify(source);
         return isGroup(source) ? (
           <View key={key} style={styles.nestedGroup}>
             <SourceSection {...partProps} group={source} />

@@ -67,7 +67,7 @@ export function QuestionScreen({
 }): ReactNode {
   const { isRevealed, results, questions } = round;
   const zoom = useZoom();
-  const { isTablet, isLandscape } = useWindowLayout();
+  const { isTabletLandscape } = useWindowLayout();
   const [canceledLampIds, setCanceledLampIds] = useState<LampId[]>([]);
   const card = getCard(aircraft, scenario.primaryCardId);
   const state = isRevealed
@@ -100,7 +100,7 @@ export function QuestionScreen({
               }
               quiz={quiz}
             />
-            {isTablet && isLandscape && <LandingSection state={state} />}
+            {isTabletLandscape && <LandingSection state={state} />}
           </>
         )
       }

@@ -38,17 +38,21 @@ export function DrawingScreen({
   return (
     <SafeAreaView style={styles.screen}>
       {!isHeaderInPanel && header}
-      <View style={[styles.fill, isLandscape && styles.row]}>
+      <View
+        style={[styles.fill, isLandscape && styles.row]}
+        testID="drawing-and-details"
+      >
         <View style={styles.fill}>
           {!isIntroInPanel && <View style={styles.inset}>{intro}</View>}
           <View style={styles.drawing}>{drawing}</View>
         </View>
         <View
-          style={[
+          style={
             isLandscape
               ? { width: SIDE_PANEL_WIDTH * fontScale, maxWidth: PANEL_LIMIT }
-              : { maxHeight: PANEL_LIMIT },
-          ]}
+              : { maxHeight: PANEL_LIMIT }
+          }
+          testID="details-panel"
         >
           {isHeaderInPanel && header}
           <ScrollView

@@ -7,6 +7,7 @@ import type { ComponentId } from "@/types/condition";
 import type { SystemCard } from "@/types/content";
 import type { AircraftState } from "@/types/simulation";
 import { playLightHaptic } from "@/utils/haptics";
+import { isDoubleTap } from "@/utils/ignoreDoubleTap";
 import {
   createDrawingGesture,
   type DrawingPress,
@@ -49,9 +50,15 @@ export function ZoomableSchematic({
   // Hit-testing uses gesture coordinates, because `onPress` on SVG elements misses taps on Android.
   function handlePress({ point, tapRadius, isLongPress }: DrawingPress): void {
     const id = findComponentAtPoint(card, state, point, tapRadius);
-    if (id) {
-      playLightHaptic();
-      (isLongPress ? onLongPressComponent : onTapComponent)(id);
+    // The second tap on a tile or a Close button must not reach the part that appears under it.
+    if (!id || isDoubleTap()) {
+      return;
+    }
+    playLightHaptic();
+    if (isLongPress) {
+      onLongPressComponent(id);
+    } else {
+      onTapComponent(id);
     }
   }
 

@@ -53,6 +53,7 @@ export function Sheet({
           { paddingBottom: insets.bottom },
           offsetStyle,
         ]}
+        testID="sheet"
       >
         <LinearGradient colors={CHART_GRADIENT} style={styles.gradient} />
         <GestureDetector gesture={dragGesture}>

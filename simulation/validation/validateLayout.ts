@@ -14,6 +14,7 @@ import {
   listLineVertices,
   listSegments,
 } from "../geometry";
+import { listPairs } from "../listPairs";
 import {
   getLabelOutline,
   type MeasureText,
@@ -42,12 +43,6 @@ export function describeElement(element: DrawingElement): string {
     return `line "${element.points.join(" ")}"`;
   }
   return `${element.kind} ${JSON.stringify(element.kind === "label" ? element.text : element.componentId)}`;
-}
-
-function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
-  return items.flatMap((first, index) =>
-    items.slice(index + 1).map((second): [Item, Item] => [first, second])
-  );
 }
 
 function checkFit(

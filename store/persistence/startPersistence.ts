@@ -14,7 +14,7 @@ import { parseStoredRecord, serializeRecord } from "./storedRecord";
 const WRITE_DELAY_MS = 300;
 const MAXIMUM_WRITE_DELAY_MS = 2000;
 
-export interface Persistence {
+interface Persistence {
   /** Writes pending changes now. */
   flushWrites: () => void;
   /** Writes pending changes and stops following the stores. */

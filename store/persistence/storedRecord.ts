@@ -18,7 +18,7 @@ const EnvelopeSchema = pipe(
   object({ version: number(), state: optional(unknown()) })
 );
 
-export type ParseResult<State> =
+type ParseResult<State> =
   | { status: "valid"; state: State }
   | { status: "missing" | "invalid" | "newer-version" };
 

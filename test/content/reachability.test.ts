@@ -1,6 +1,6 @@
 import { aircraft } from "@/data/aircraft";
 import { selectEffects, selectOpenPoints } from "@/simulation/consequences";
-import { isReachable } from "@/test/support/reachabilitySearch";
+import { isEntryReachable } from "@/test/support/reachabilitySearch";
 
 const { alerts, effects, summaryRules, openPoints } = aircraft.content;
 
@@ -35,7 +35,7 @@ const entriesByKind = {
 describe("some failure set", () => {
   it.each(Object.keys(entriesByKind))("shows each %s", (kind) => {
     const unreachedTexts = entriesByKind[kind]
-      .filter((entry) => !isReachable(entry))
+      .filter((entry) => !isEntryReachable(entry))
       .map(({ text }) => text);
     expect(unreachedTexts).toEqual([]);
   });

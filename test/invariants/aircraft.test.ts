@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { aircraft } from "@/data/aircraft";
 import { getStatus } from "@/simulation/componentStates";
-import { listFailableIds, listPairs } from "@/verification/failureSets";
+import { listPairs } from "@/simulation/listPairs";
+import { listFailableIds } from "@/verification/failureSets";
 import { mirrorInvariant } from "@/verification/mirrorInvariant";
 import { mirrorId } from "@/verification/mirroring";
 import {

@@ -1,5 +1,6 @@
 import { aircraft } from "@/data/aircraft";
-import { isReachable, listPairs } from "@/verification/failureSets";
+import { listPairs } from "@/simulation/listPairs";
+import { isReachable } from "@/verification/failureSets";
 import { verifyFailureSets } from "@/verification/verifyFailureSets";
 
 const LEFT_SWITCH = "fire.engine-switch.left";

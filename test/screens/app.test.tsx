@@ -43,6 +43,10 @@ describe("launch", () => {
     expect(listTileLabels()).toHaveLength(13);
     expect(listMarkedTiles()).toEqual([]);
     expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+  });
+
+  it("shows the disclaimer in the Gallery", async () => {
+    await launchApp();
     expect(screen.getByText(/not for operational use/)).toBeOnTheScreen();
   });
 
@@ -81,7 +85,7 @@ describe("storage", () => {
     expect(screen.queryByText(/^Loading/)).not.toBeOnTheScreen();
   });
 
-  it("names each unreadable record in a notice that can be dismissed, and keeps the rest", async () => {
+  it("names each unreadable record in a notice, and keeps the rest", async () => {
     const storage = createMemoryStorage({
       ...VERSION_1_ITEMS,
       "crosstie.failure-set": '{"version":1,"sta',
@@ -94,8 +98,14 @@ describe("storage", () => {
     expect(notice).toHaveTextContent(/quiz history did not load/);
     expect(notice).toHaveTextContent(/newer Crosstie saved your settings/);
     expect(listMarkedTiles()).toEqual(["Electrical, explored"]);
+  });
+
+  it("removes the notice when it is dismissed", async () => {
+    await launchApp({
+      storage: createMemoryStorage({ "crosstie.settings": "{" }),
+    });
     await pressButton("Dismiss the notice");
-    expect(notice).not.toBeOnTheScreen();
+    expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
   });
 
   it.each([
@@ -130,6 +140,10 @@ describe("Settings", () => {
     await tapParts("fire.apu-fire");
     expect(listLitLamps()).toEqual(["MASTER WARNING"]);
     expect(soundCalls).toEqual([]);
+  });
+
+  it("opens from a card’s mute button while Sound is off", async () => {
+    await launchCard("apu", { storage: createMemoryStorage(VERSION_1_ITEMS) });
     await pressButton("Sound is off. Open Settings");
     expect(screen).toHavePathname("/settings");
   });

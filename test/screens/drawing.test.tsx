@@ -8,6 +8,7 @@ import {
   PHONE,
   resizeDrawing,
   setWindow,
+  VIEWPORT,
 } from "@/test/support/appLifecycle";
 import {
   dragDrawing,
@@ -16,6 +17,7 @@ import {
   tapParts,
   tapPoint,
 } from "@/test/support/drawingGestures";
+import { getFitPoint } from "@/test/support/drawingPoints";
 import { pressButton } from "@/test/support/screenActions";
 import {
   getButton,
@@ -41,6 +43,13 @@ function getLiveScale() {
   return getAnimatedStyle(screen.getByTestId("fit-layer")).transform.at(-1)
     .scale;
 }
+
+it("fails a part on a tap on its caption", async () => {
+  const valveId = "hydraulic.isolation-valve.nose-gear";
+  await launchCard("hydraulics");
+  await tapPoint(getFitPoint("hydraulics", valveId, VIEWPORT, "label"));
+  expect(listAppearances(valveId)).toEqual(["failed"]);
+});
 
 describe("zoom", () => {
   beforeEach(() => launchCard("hydraulics"));
@@ -86,16 +95,19 @@ describe("zoom", () => {
     expect(getButton("Reset all")).toBeDisabled();
   });
 
-  it("cancels a tap when a second finger lands or the finger moves as far as a drag", () => {
+  it("cancels a tap when a second finger lands", () => {
     const tap = getByGestureTestId("drawing-tap");
     const stateManager = { fail: jest.fn() };
     tap.handlers.onTouchesDown({ numberOfTouches: 1 }, stateManager);
     expect(stateManager.fail).not.toHaveBeenCalled();
     tap.handlers.onTouchesDown({ numberOfTouches: 2 }, stateManager);
     expect(stateManager.fail).toHaveBeenCalled();
-    expect(tap.config.maxDist).toBeLessThanOrEqual(
-      getByGestureTestId("drawing-pan").config.minDist
-    );
+  });
+
+  it("cancels a tap when the finger moves as far as a drag", () => {
+    expect(
+      getByGestureTestId("drawing-tap").config.maxDist
+    ).toBeLessThanOrEqual(getByGestureTestId("drawing-pan").config.minDist);
   });
 
   it("keeps the scale, stays on the drawing and fills the viewport after a rotation", async () => {
@@ -155,6 +167,22 @@ describe("renders", () => {
     expect(getElementPrimitives.mock.calls.map(([{ id }]) => id)).toEqual(
       changedIds
     );
+  });
+
+  it("remounts each Path that loses its dash array, because iOS would keep it dashed", async () => {
+    function listPaths() {
+      return screen.getByTestId("drawing").findAllByType("Path");
+    }
+    await launchCard("hydraulics", { failedIds: ["hydraulic.reservoir.left"] });
+    const dashedPaths = listPaths().filter(
+      ({ props }) => props.strokeDasharray
+    );
+    await tapParts("hydraulic.reservoir.left");
+    const reusedPaths = listPaths().filter(
+      (path) => dashedPaths.includes(path) && !path.props.strokeDasharray
+    );
+    expect(dashedPaths.length).toBeGreaterThan(0);
+    expect(reusedPaths.length).toBe(0);
   });
 
   it.each([

@@ -77,7 +77,7 @@ describe("a question", () => {
     expect(screen.queryAllByLabelText(/^Open the .* card$/)).toHaveLength(0);
   });
 
-  it("explains a tapped part from the quiz’s state, and offers no way to fail one", async () => {
+  it("explains a tapped part from the quiz’s state, and offers no way to fail it", async () => {
     await pressButton("Show what’s left");
     await tapParts("fire.engine-bottle.1");
     expect(
@@ -87,7 +87,10 @@ describe("a question", () => {
       getComponent(aircraft, "fire.engine-bottle.1").actionLabels?.set ??
         "Fail this part"
     );
-    await pressButton("Close");
+  });
+
+  it("lists the parts in the quiz’s state, without their actions", async () => {
+    await pressButton("Show what’s left");
     await pressButton("Parts list");
     expect(
       screen.getByLabelText("Left engine fire switch, Pulled")
@@ -155,7 +158,7 @@ describe("a round", () => {
     expect(listLitLamps()).toEqual([]);
   });
 
-  it("ends with the score and the missed scenarios, and offers a round of new ones", async () => {
+  it("ends with the score and the missed scenarios", async () => {
     await launchApp({ url: "/quiz" });
     const askedScenarios = await completeRound(2);
     expect(screen.getByText("6 / 8")).toBeOnTheScreen();
@@ -164,6 +167,11 @@ describe("a round", () => {
         .slice(0, 2)
         .map(({ question }) => expect.stringContaining(`${question}, `))
     );
+  });
+
+  it("is followed by a round of new scenarios", async () => {
+    await launchApp({ url: "/quiz" });
+    const askedScenarios = await completeRound(2);
     await pressButton("Another round");
     expect(screen.getByText("1 / 8")).toBeOnTheScreen();
     expect(askedScenarios.map(({ id }) => id)).not.toContain(

@@ -26,6 +26,9 @@ import {
   listLitLamps,
 } from "@/test/support/screenQueries";
 import { readStoredState } from "@/test/support/storedState";
+import { playLightHaptic } from "@/utils/haptics";
+
+jest.mock("@/utils/haptics");
 
 const PUMP = "hydraulic.engine-pump.left";
 
@@ -96,6 +99,14 @@ describe("the second tap on what appears under the finger", () => {
     await pressScenario("engine-fire-second-bottle", SECOND_TAP_DELAY_MS);
     await pressButton("MASTER WARNING, lit");
     expect(listLitLamps()).toContain("MASTER WARNING");
+  });
+
+  it("plays no haptic for a part after a tap on a tile", async () => {
+    await launchApp();
+    await pressButton("Hydraulics", SECOND_TAP_DELAY_MS);
+    playLightHaptic.mockClear();
+    await tapParts(PUMP);
+    expect(playLightHaptic).not.toHaveBeenCalled();
   });
 
   it("does not fail a part after a tap on a tile", async () => {

@@ -48,7 +48,14 @@ describe("Scenarios", () => {
     ]);
   });
 
-  it("stops the bell on return to the list, and sounds it when the scenario is applied again", async () => {
+  it("stops the bell on return to the list", async () => {
+    const { soundCalls } = await launchApp({ url: "/scenarios" });
+    await pressScenario(FIRE_SCENARIO);
+    await pressButton("Back");
+    expect(soundCalls).toEqual(["fire-bell", "stop"]);
+  });
+
+  it("treats every line as new when the same scenario is applied again", async () => {
     const { soundCalls } = await launchApp({ url: "/scenarios" });
     await pressScenario(FIRE_SCENARIO);
     await pressButton("MASTER CAUTION, lit");

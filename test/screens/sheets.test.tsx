@@ -1,13 +1,16 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
 import { aircraft } from "@/data/aircraft";
 import { findScenario } from "@/data/scenarios/scenarios";
 import { getComponent } from "@/simulation/lookup";
 import { launchApp, launchCard } from "@/test/support/appLifecycle";
-import { longPressPart } from "@/test/support/drawingGestures";
+import { dragSheet, longPressPart } from "@/test/support/drawingGestures";
 import {
   pressBanner,
   pressButton,
   pressElement,
+  SECOND_TAP_DELAY_MS,
 } from "@/test/support/screenActions";
 import {
   getHeading,
@@ -31,6 +34,13 @@ describe("Part info", () => {
     expect(
       screen.getByText(sourceCitation, { exact: false })
     ).toBeOnTheScreen();
+  });
+
+  it("lists a source that a group names both as a supply and as not failed", async () => {
+    await launchApp({ url: "/part/engine.eec.left" });
+    expect(
+      screen.getAllByText(getComponent(aircraft, "engine.pma.left").name)
+    ).toHaveLength(2);
   });
 
   it("fails and restores the part from its button, and returns to the drawing", async () => {
@@ -133,4 +143,38 @@ it.each([
 ])("%s says “%s” when no failure is set", async (url, title) => {
   await launchApp({ url });
   expect(getHeading(title)).toBeOnTheScreen();
+});
+
+describe("closing a sheet", () => {
+  beforeEach(() => launchCard("apu"));
+
+  function getSheetTransform() {
+    return getAnimatedStyle(screen.getByTestId("sheet")).transform;
+  }
+
+  it("returns to the card after a long drag", async () => {
+    await pressButton("Cards");
+    await dragSheet(200);
+    expect(screen).toHavePathname("/card/apu");
+  });
+
+  it("slides back after a short drag", async () => {
+    await pressButton("Cards");
+    await dragSheet(40);
+    expect(getSheetTransform()).toEqual([{ translateY: 0 }]);
+  });
+
+  it("slides back after a long drag within the double tap interval", async () => {
+    await pressButton("Cards", SECOND_TAP_DELAY_MS);
+    await dragSheet(200);
+    expect(getSheetTransform()).toEqual([{ translateY: 0 }]);
+  });
+
+  if (Platform.OS === "android") {
+    it("returns to the card on the Android back button", async () => {
+      await pressButton("Cards");
+      act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+      expect(screen).toHavePathname("/card/apu");
+    });
+  }
 });

@@ -3,7 +3,7 @@ import {
   undoLastChange,
   useAircraftStore,
 } from "@/store/aircraftStore";
-import { setMuted, useAlertStore } from "@/store/alertStore";
+import { cancelLamp, setMuted, useAlertStore } from "@/store/alertStore";
 import { startPersistence } from "@/store/persistence/startPersistence";
 import {
   markCardExplored,
@@ -205,6 +205,19 @@ describe("slow storage", () => {
     undoLastChange();
     expect(readStoreValues()["failure-set"]).toEqual(["apu.engine"]);
   });
+});
+
+it("does not apply the cancellation of a cleared warning to a new one raised during a slow read", async () => {
+  const storage = await startProcess(createMemoryStorage());
+  toggleComponent("fire.apu-fire");
+  cancelLamp("masterWarning");
+  toggleComponent("fire.apu-fire");
+  const unblockReads = blockReads(storage);
+  await startProcess(storage);
+  toggleComponent("fire.engine-fire.left");
+  unblockReads();
+  await jest.runAllTimersAsync();
+  expect(useAlertStore.getState().canceledLampIds).toEqual([]);
 });
 
 describe("writing", () => {

@@ -75,7 +75,7 @@ export function launchCard(cardId, options) {
   return launchApp({ url: `/card/${cardId}`, ...options });
 }
 
-export function relaunchApp(storage, url) {
+export function relaunchApp(storage) {
   screen.unmount();
-  return launchApp({ storage, url });
+  return launchApp({ storage });
 }

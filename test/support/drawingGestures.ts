@@ -9,7 +9,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from "@/utils/ignoreDoubleTap";
 import { advanceTime, VIEWPORT } from "./appLifecycle";
 import { getFitPoint } from "./drawingPoints";
 
-export const VIEWPORT_CENTER = {
+const VIEWPORT_CENTER = {
   x: VIEWPORT.width / 2,
   y: VIEWPORT.height / 2,
 };
@@ -70,4 +70,12 @@ export function dragDrawing(
     { x, y, translationX: 0, translationY: 0 },
     { x: x + translationX, y: y + translationY, translationX, translationY },
   ]);
+}
+
+export function dragSheet(translationY) {
+  return performGesture(
+    "sheet-drag",
+    [{ translationY: 0 }, { translationY }],
+    1000
+  );
 }

@@ -2,7 +2,6 @@ import { uniformFloat64 } from "pure-rand/distribution/uniformFloat64";
 import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
 import { aircraft } from "@/data/aircraft";
 import { getStatus } from "@/simulation/componentStates";
-
 import { evaluateAircraft } from "@/simulation/evaluateAircraft";
 import { findUnmetPrecondition } from "@/simulation/failureSet";
 import { getComponent } from "@/simulation/lookup";
@@ -11,6 +10,7 @@ import { listConditionIds, listSourceIds } from "@/simulation/references";
 import type { Source } from "@/types/component";
 import type { ComponentId, Condition } from "@/types/condition";
 import type { AircraftState } from "@/types/simulation";
+import { listFailableIds } from "@/verification/failureSets";
 
 // The draw functions only propose failure sets. `evaluateAircraft` decides what each set shows.
 
@@ -30,9 +30,7 @@ interface DrawContext {
   random: () => number;
 }
 
-const failableIds = aircraft.content.components
-  .filter(({ failable }) => failable)
-  .map(({ id }) => id);
+const failableIds = listFailableIds(aircraft);
 
 /** One random element of `items` in an array, which is empty if `items` is. */
 function drawOne<Item>(
@@ -186,7 +184,7 @@ const singleFailureStates = failableIds.map((id) =>
 );
 
 /** Whether a single failure shows the entry, or else a seeded failure set drawn upstream of its `condition`. */
-export function isReachable({ condition, isShown }: SearchEntry): boolean {
+export function isEntryReachable({ condition, isShown }: SearchEntry): boolean {
   // `condition` is far cheaper to test than `isShown`.
   function isMatch(state: AircraftState): boolean {
     return matchesCondition(aircraft, state, condition) && isShown(state);

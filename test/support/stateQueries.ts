@@ -1,9 +1,9 @@
-import { getStatus, isOperating } from "@/simulation/componentStates";
+import { isComponentOperating } from "@/verification/invariant";
 
 export function listAlertTexts(state) {
   return state.alerts.map(({ text }) => text);
 }
 
 export function listOperatingIds(state, ids) {
-  return ids.filter((id) => isOperating(getStatus(state, id)));
+  return ids.filter((id) => isComponentOperating(state, id));
 }

@@ -27,7 +27,7 @@ import {
 const DEGRADED_MARKER_FILL =
   "M-1,0 L1,0 L1,0.5 Q1,1 0.7,1 L-0.7,1 Q-1,1 -1,0.5 Z";
 
-export function isLit(appearance: Appearance | null): boolean {
+export function isLit(appearance: Appearance): boolean {
   return (
     appearance === "normal" ||
     appearance === "degraded" ||
