@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { aircraft } from "@/data/aircraft";
+import { findScenario } from "@/data/scenarios/scenarios";
 import { evaluateAircraft } from "@/simulation/evaluateAircraft";
 import {
   isSameFailureSet,
@@ -15,6 +16,7 @@ import { replaceLines, restoreLines, updateLines } from "./alertStore";
 
 /** The guided scenario that the stepper shows. */
 export interface Guide {
+  scenarioId: string;
   scenarioTitle: string;
   /** The step that the aircraft matched last. */
   stepIndex: number;
@@ -113,9 +115,25 @@ export function undoLastChange(): void {
   }
 }
 
-export function applyScenario({ title, failedIds, steps }: Scenario): void {
-  const guide = steps ? { scenarioTitle: title, steps, stepIndex: 0 } : null;
-  replaceLines(applyUndoably({ failedIds, guide }).alerts);
+/** Null unless `scenario` has a step at `stepIndex`. */
+function createGuide(
+  scenario: Scenario | undefined,
+  stepIndex: number
+): Guide | null {
+  if (!scenario?.steps?.[stepIndex]) {
+    return null;
+  }
+  return {
+    scenarioId: scenario.id,
+    scenarioTitle: scenario.title,
+    steps: scenario.steps,
+    stepIndex,
+  };
+}
+
+export function applyScenario(scenario: Scenario): void {
+  const guide = createGuide(scenario, 0);
+  replaceLines(applyUndoably({ failedIds: scenario.failedIds, guide }).alerts);
 }
 
 export function applyStep({ failedIds }: ScenarioStep): void {
@@ -135,6 +153,7 @@ export function closeGuide(): void {
 /** Applies the saved failures. Undo brings back any that the user set while storage was still reading. */
 export function restoreFailureSet({
   failedIds: savedIds,
+  guide: savedGuide,
   updatedAt,
 }: FailureSet): void {
   const failedIds = savedIds.filter(
@@ -146,6 +165,11 @@ export function restoreFailureSet({
   const { state, guide } = useAircraftStore.getState();
   const undoStack =
     state.failedIds.length > 0 ? [{ failedIds: state.failedIds, guide }] : [];
-  restoreLines(applySnapshot({ failedIds, guide: null }, undoStack).alerts);
+  const restoredGuide = savedGuide
+    ? createGuide(findScenario(savedGuide.scenarioId), savedGuide.stepIndex)
+    : null;
+  restoreLines(
+    applySnapshot({ failedIds, guide: restoredGuide }, undoStack).alerts
+  );
   useAircraftStore.setState({ updatedAt });
 }

@@ -6,6 +6,8 @@ export type QuizResult = "got" | "missed";
 
 export interface FailureSet {
   failedIds: readonly ComponentId[];
+  /** Present while the scenario stepper is open. */
+  guide?: { scenarioId: string; stepIndex: number };
   updatedAt: string;
 }
 

@@ -1,17 +1,18 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { Chip } from "@/components/ui/Chip";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Colors } from "@/constants/colors";
+import { Radius, Spacing } from "@/constants/layout";
 import type { TextVariant } from "@/constants/typography";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import type { AlertDef } from "@/types/content";
 import { describeLines } from "@/utils/alertText";
 import { openRoute, type QuizParameter } from "@/utils/navigation";
 import { EicasLine } from "./EicasLine";
 
-/** In characters. On a phone, a longer line would run under the "more" chip. */
-const LONGEST_LINE_BESIDE_CHIP = 16;
+/** Narrow enough to wrap "+11 more", which leaves room for the longest line beside it. */
+const MORE_TEXT_WIDTH = 32;
 
 interface EicasLinesProps {
   columnCount: number;
@@ -20,18 +21,6 @@ interface EicasLinesProps {
   quiz: QuizParameter;
   rowCount: number;
   variant: TextVariant;
-}
-
-function countVisibleLines(
-  lines: readonly AlertDef[],
-  capacity: number
-): number {
-  if (lines.length <= capacity) {
-    return lines.length;
-  }
-  return lines[capacity - 1].text.length > LONGEST_LINE_BESIDE_CHIP
-    ? capacity - 1
-    : capacity;
 }
 
 /** The lines that fit and a count of the rest. A tap opens the full list. */
@@ -43,6 +32,7 @@ export function EicasLines({
   quiz,
   variant,
 }: EicasLinesProps): ReactNode {
+  const { fontScale } = useWindowLayout();
   if (lines.length === 0) {
     return (
       <View accessible style={styles.message}>
@@ -57,10 +47,7 @@ export function EicasLines({
       </View>
     );
   }
-  const visibleLines = lines.slice(
-    0,
-    countVisibleLines(lines, rowCount * columnCount)
-  );
+  const visibleLines = lines.slice(0, rowCount * columnCount);
   const hiddenCount = lines.length - visibleLines.length;
   const columnStarts = Array.from(
     { length: columnCount },
@@ -82,7 +69,11 @@ export function EicasLines({
       ))}
       {hiddenCount > 0 && (
         <View style={styles.moreChip}>
-          <Chip label={`+${hiddenCount} more`} />
+          <AppText
+            isCentered
+            style={{ width: MORE_TEXT_WIDTH * fontScale }}
+            variant="label"
+          >{`+${hiddenCount} more`}</AppText>
         </View>
       )}
     </SpringPressable>
@@ -93,5 +84,10 @@ const styles = StyleSheet.create({
   message: { flexGrow: 1, justifyContent: "center" },
   columns: { flexGrow: 1, flexDirection: "row" },
   column: { flex: 1 },
-  moreChip: { position: "absolute", right: -2, bottom: -4 },
+  moreChip: {
+    alignSelf: "flex-end",
+    padding: Spacing.xs,
+    borderRadius: Radius.lamp,
+    backgroundColor: Colors.elevated,
+  },
 });

@@ -7,6 +7,7 @@ import { aircraft } from "@/data/aircraft";
 import { selectEffects } from "@/simulation/consequences";
 import { getCard, getComponent } from "@/simulation/lookup";
 import type { AircraftState } from "@/types/simulation";
+import { countAffectedParts } from "@/utils/cardCounts";
 import { switchToCard } from "@/utils/navigation";
 
 /** One section per affected system, those with a failure first. */
@@ -26,7 +27,7 @@ export function EffectSections({
     ...effectCardIds.filter((cardId) => failedCardIds.includes(cardId)),
     ...effectCardIds,
   ]);
-  return [...orderedCardIds].map((cardId) => {
+  const sections = [...orderedCardIds].map((cardId) => {
     const { shortTitle } = getCard(aircraft, cardId);
     return (
       <ListSection
@@ -50,4 +51,22 @@ export function EffectSections({
       </ListSection>
     );
   });
+  const relatedCardIds = effects.flatMap(({ cardIds }) => cardIds);
+  const otherCards = aircraft.content.cards.filter(
+    (card) =>
+      !orderedCardIds.has(card.id) &&
+      (relatedCardIds.includes(card.id) || countAffectedParts(card, state) > 0)
+  );
+  return (
+    <>
+      {sections}
+      {hasCardLinks && (
+        <ListSection title="Related cards">
+          {otherCards.map(({ id, title }) => (
+            <ListRow key={id} onPress={() => switchToCard(id)} text={title} />
+          ))}
+        </ListSection>
+      )}
+    </>
+  );
 }

@@ -8,6 +8,9 @@ import { traceCause } from "@/simulation/traceCause";
 import { describeCause } from "@/utils/describeCause";
 import { getPartIcon, type LinkedPartProps } from "./partProps";
 
+/** A longer chain first shows only the failures and the direct causes. */
+const LONGEST_UNFOLDED_CHAIN = 8;
+
 /** The chain from the user's failures down to this part. A part that is failed itself needs none. */
 export function CauseSection({
   component,
@@ -20,7 +23,18 @@ export function CauseSection({
     return null;
   }
   const rootSteps = steps.filter(({ relation }) => relation === "set");
-  const rows = [...rootSteps, ...derivedSteps].map((step) => (
+  const directIds = steps
+    .filter(({ componentId }) => componentId === component.id)
+    .flatMap(({ causeIds }) => [...causeIds, component.id]);
+  const directSteps = derivedSteps.filter(({ componentId }) =>
+    directIds.includes(componentId)
+  );
+  const isLong = steps.length > LONGEST_UNFOLDED_CHAIN;
+  const trailingSteps = isLong ? directSteps : derivedSteps;
+  const foldedSteps = derivedSteps.filter(
+    (step) => !trailingSteps.includes(step)
+  );
+  const rows = [...rootSteps, ...foldedSteps, ...trailingSteps].map((step) => (
     <ListRow
       detail={describeCause(step, state)}
       icon={getPartIcon(step.state, step.componentId)}
@@ -38,7 +52,7 @@ export function CauseSection({
       <ExpandableRows
         leadingCount={rootSteps.length}
         rows={rows}
-        trailingCount={4}
+        trailingCount={trailingSteps.length}
       />
     </ListSection>
   );

@@ -16,6 +16,19 @@ function isGroup(source: Source): source is SourceGroup {
   return typeof source !== "string" && "sources" in source;
 }
 
+function isIntactOnly(source: Source): boolean {
+  return isGroup(source)
+    ? source.sources.every(isIntactOnly)
+    : typeof source !== "string";
+}
+
+/** A fallback made only of `notFailed` entries restates an earlier source to cut a loop, so it is left out. */
+function listShownSources({ sources, sourceLogic }: SourceGroup): Source[] {
+  return sources.filter(
+    (source) => !(sourceLogic === "priority" && isIntactOnly(source))
+  );
+}
+
 function getGroupTitle({
   sources,
   sourceLogic,
@@ -75,7 +88,7 @@ export function SourceSection({
   }
   return (
     <ListSection title={getGroupTitle(group)}>
-      {sources.map((source) => {
+      {listShownSources(group).map((source) => {
         const key = JSON.stringify(source);
         return isGroup(source) ? (
           <View key={key} style={styles.nestedGroup}>

@@ -153,14 +153,15 @@ export function QuestionScreen({
                 {card.shortTitle}
               </AppText>
             )}
-            <AppText variant={isRevealed ? "subheading" : "heading"}>
+            <AppText variant={isRevealed ? "bodyStrong" : "heading"}>
               {scenario.question}
             </AppText>
-            {!isRevealed && (
-              <AppText color={Colors.mutedText} variant="lead">
-                {scenario.prompt}
-              </AppText>
-            )}
+            <AppText
+              color={Colors.mutedText}
+              variant={isRevealed ? "caption" : "lead"}
+            >
+              {scenario.prompt}
+            </AppText>
           </View>
           {isRevealed && <SummaryBanner quiz={quiz} summary={state.summary} />}
         </>

@@ -6,6 +6,7 @@ import {
   nullable,
   number,
   object,
+  optional,
   picklist,
   pipe,
   string,
@@ -43,11 +44,21 @@ const TimestampSchema = pipe(string(), isoTimestamp());
 export const failureSetRecord: RecordBinding<FailureSet> = {
   key: "crosstie.failure-set",
   label: "failures",
-  schema: object({ failedIds: array(string()), updatedAt: TimestampSchema }),
+  schema: object({
+    failedIds: array(string()),
+    updatedAt: TimestampSchema,
+    guide: optional(object({ scenarioId: string(), stepIndex: number() })),
+  }),
   subscribe: useAircraftStore.subscribe,
   getState: () => {
-    const { state, updatedAt } = useAircraftStore.getState();
-    return { failedIds: state.failedIds, updatedAt };
+    const { state, updatedAt, guide } = useAircraftStore.getState();
+    return {
+      failedIds: state.failedIds,
+      updatedAt,
+      guide: guide
+        ? { scenarioId: guide.scenarioId, stepIndex: guide.stepIndex }
+        : undefined,
+    };
   },
   restoreState: restoreFailureSet,
 };

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { findScenario } from "@/data/scenarios/scenarios";
-import { launchApp } from "@/test/support/appLifecycle";
+import { launchApp, relaunchApp } from "@/test/support/appLifecycle";
 import { tapParts } from "@/test/support/drawingGestures";
 import {
   pressButton,
@@ -131,5 +131,19 @@ describe("stepper", () => {
     await pressButton(buttonName);
     expect(getStepCaption()).toBeUndefined();
     expect(listEicasTexts().slice(0, 1)).toEqual(expectedLines);
+  });
+});
+
+describe("the stepper after a relaunch", () => {
+  it.each([
+    ["Previous step", "Step 3 of 5"],
+    ["Close the scenario steps", undefined],
+  ])("after %s shows %s", async (buttonName, expectedCaption) => {
+    const { storage } = await launchApp({ url: "/scenarios" });
+    await pressScenario(FIRE_SCENARIO);
+    await pressButton(buttonName);
+    await relaunchApp(storage);
+    await pressButton(/^Fire protection/);
+    expect(getStepCaption()).toBe(expectedCaption);
   });
 });

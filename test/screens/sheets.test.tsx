@@ -178,3 +178,9 @@ describe("closing a sheet", () => {
     });
   }
 });
+
+it("the Consequence sheet links to an affected card that has no effect of its own", async () => {
+  await launchApp({ url: "/consequences", failedIds: ["apu.engine"] });
+  await pressElement(getSection("Related cards").getByLabelText("Electrical"));
+  expect(screen).toHavePathname("/card/electrical");
+});
