@@ -36,11 +36,11 @@ describe("Part info", () => {
     ).toBeOnTheScreen();
   });
 
-  it("lists a source that a group names both as a supply and as not failed", async () => {
+  it("lists a source once when its group also names it to cut a loop", async () => {
     await launchApp({ url: "/part/engine.eec.left" });
     expect(
       screen.getAllByText(getComponent(aircraft, "engine.pma.left").name)
-    ).toHaveLength(2);
+    ).toHaveLength(1);
   });
 
   it("fails and restores the part from its button, and returns to the drawing", async () => {
