@@ -4,8 +4,8 @@ import { test as appTest } from "../support/fixtures";
 /** Time for deferred content to render. */
 const SETTLE_MS = 400;
 
-/** Serves the app's bundle with `pattern` replaced, to reach states that a browser has no setting for. */
-export async function patchBundle(page, pattern, replacement) {
+/** Serves the app's bundle with `pattern` replaced, for a value that a browser has no setting for. */
+async function patchBundle(page, pattern, replacement) {
   await page.route("**/_expo/**/*.js", async (route) => {
     const response = await route.fetch();
     await route.fulfill({

@@ -1,6 +1,6 @@
 import { findScenario } from "@/data/scenarios/scenarios";
 import { createFailureItems } from "@/test/support/storedItems";
-import { patchBundle, test } from "./fixtures";
+import { test } from "./fixtures";
 
 const DUAL_ENGINE_FAILURE = findScenario("dual-engine-failure");
 const RAT_ONLY = createFailureItems(DUAL_ENGINE_FAILURE.failedIds);
@@ -125,15 +125,14 @@ test("slow storage", async ({ app, page, saveScreenshot }) => {
 });
 
 test("a render error", async ({ app, page, saveScreenshot }) => {
-  await patchBundle(
-    page,
-    '"autoflight.land-3"]},text:',
-    '"autoflight.land-4"]},text:'
-  );
-  await app.openUrl(
-    "/consequences",
-    createFailureItems(["electrical.generator.l1"])
-  );
+  await app.openUrl("/");
+  // A card calls Math.ceil while it renders its fixed slots.
+  await page.evaluate(() => {
+    Math.ceil = () => {
+      throw new Error("Simulated render error");
+    };
+  });
+  await app.tapButton("Electrical");
   await app.getButton("Try again").waitFor();
   await saveScreenshot("render-error");
 });
