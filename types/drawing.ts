@@ -97,7 +97,7 @@ export interface LabelElement extends ElementBase {
   text: string;
 }
 
-/** A `fade` blends the artwork under it into the background, toward its outline and beyond. */
+/** A `fade` blends the artwork under it into the background, toward the edges of the viewBox. */
 export type ArtworkStyle = "airframe" | "fade" | "panel" | "stroke" | "fill";
 
 /** An airframe, a cutaway or a detail. It takes no taps. */

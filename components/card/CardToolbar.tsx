@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Colors, StatusColors } from "@/constants/colors";
 import { Spacing } from "@/constants/layout";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import type { ZoomController } from "@/hooks/useZoom";
 import {
   resetAircraft,
@@ -29,6 +30,7 @@ function ToolbarButton({
   isEnabled,
   onPress,
 }: ToolbarButtonProps): ReactNode {
+  const { hasLargeText } = useWindowLayout();
   const color = isEnabled ? Colors.text : StatusColors.unavailable;
   return (
     <SpringPressable
@@ -38,14 +40,13 @@ function ToolbarButton({
       style={styles.button}
     >
       <Icon color={color} name={iconName} size={22} />
-      <AppText color={color} variant="label">
-        {label}
+      <AppText color={color} isCentered variant="label">
+        {hasLargeText ? label.replace(" ", "\n") : label}
       </AppText>
     </SpringPressable>
   );
 }
 
-/** It scrolls sideways only when large text makes it wider than the screen. */
 export function CardToolbar({
   card,
   zoom,
@@ -61,11 +62,7 @@ export function CardToolbar({
     ({ state }) => state.failedIds.length > 0
   );
   return (
-    <ScrollView
-      alwaysBounceHorizontal={false}
-      contentContainerStyle={styles.toolbar}
-      horizontal
-    >
+    <View style={styles.toolbar}>
       <ToolbarButton
         iconName="grid-outline"
         isEnabled
@@ -98,21 +95,17 @@ export function CardToolbar({
         label="Fit"
         onPress={zoom.fitDrawing}
       />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexGrow: 1,
-    paddingVertical: Spacing.xs,
-  },
+  toolbar: { flexDirection: "row", paddingVertical: Spacing.xs },
   button: {
     flexGrow: 1,
     alignItems: "center",
-    justifyContent: "center",
     gap: 2,
-    minWidth: 56,
+
     padding: Spacing.xs,
   },
 });

@@ -10,7 +10,7 @@ const dualEngineFailure = defineScenario({
   question: "Both engines have failed, and the APU will not start.",
   prompt: "What still has power, and what still moves?",
   failedIds: RAT_ONLY,
-  cardIds: ["electrical", "engines", "hydraulics", "flight-controls"],
+  cardIds: ["electrical", "engines"],
   steps: [
     {
       title: "The left engine fails",
@@ -48,7 +48,7 @@ const tripleHydraulicLoss = defineScenario({
   question: "All three hydraulic systems have lost their fluid.",
   prompt: "What still moves, and how do you fly it?",
   failedIds: ALL_FLUID_LOST,
-  cardIds: ["flight-controls", "hydraulics", "slats-flaps", "landing-gear"],
+  cardIds: ["flight-controls", "hydraulics"],
   steps: [
     {
       title: "The left system leaks",
@@ -90,7 +90,7 @@ const engineFireSecondBottle = defineScenario({
   question: "The left engine is still on fire after the first bottle.",
   prompt: "What is left for this fire, and for the right engine?",
   failedIds: FIRST_BOTTLE,
-  cardIds: ["fire-protection", "engines", "electrical", "hydraulics"],
+  cardIds: ["fire-protection", "engines"],
   steps: [
     {
       title: "The left engine catches fire",

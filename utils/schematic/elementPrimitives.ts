@@ -6,6 +6,7 @@ import type {
   DrawingElement,
   LabelElement,
 } from "@/types/drawing";
+import { createFadePaths } from "./fadePrimitives";
 import { createLinePaths } from "./linePrimitives";
 import {
   createTextPrimitives,
@@ -60,26 +61,6 @@ function createArtworkPath(
   }
 }
 
-const FADE_STEP_COUNT = 10;
-const FADE_STEP_WIDTH = 3;
-
-/** Counterclockwise, so that a clockwise outline inside it is a hole. */
-const SURROUNDINGS = "M-1000,-1000 L-1000,1500 L1500,1500 L1500,-1000 Z";
-
-/** Covers everything outside the outline. Inside it, ever wider and fainter strokes add up to a linear ramp. */
-function createFadePaths({ pathData }: ArtworkElement): PathPrimitive[] {
-  const strokes = Array.from({ length: FADE_STEP_COUNT }, (_, index) => ({
-    d: pathData,
-    stroke: Colors.background,
-    strokeWidth: 2 * FADE_STEP_WIDTH * (index + 1),
-    strokeOpacity: 1 / (index + 2),
-  }));
-  return [
-    { d: `${SURROUNDINGS} ${pathData}`, fill: Colors.background },
-    ...strokes,
-  ];
-}
-
 function createElementPrimitives(
   element: DrawingElement,
   appearance: Appearance
@@ -93,7 +74,7 @@ function createElementPrimitives(
       return {
         paths:
           element.style === "fade"
-            ? createFadePaths(element)
+            ? createFadePaths(element.pathData)
             : [createArtworkPath(element, appearance)],
         texts: [],
       };
