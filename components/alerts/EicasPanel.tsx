@@ -58,7 +58,7 @@ export function EicasPanel({
         ]}
       >
         <EicasLines
-          columnCount={isTablet && !isTabletLandscape ? 2 : 1}
+          columnCount={isTablet && !areLampsOnTop ? 2 : 1}
           isAlertingAvailable={isAlertingAvailable}
           lines={lines}
           quiz={quiz}

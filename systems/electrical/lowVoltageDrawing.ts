@@ -125,6 +125,7 @@ const standbyPower: ElementDefinition[] = [
   drawLine([createPair(RAT, RAT_GENERATOR)], "268,254 308,254"),
   drawSymbol("generator", RAT_GENERATOR, [308, 254], {
     text: "GEN",
+    badgePoint: [321, 239],
     width: 30,
     height: 30,
   }),
